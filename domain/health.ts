@@ -111,8 +111,11 @@ export function hasPauseSince(health: TrackingHealth, since: Timestamp): boolean
 }
 
 /** Returns the ended pauses, followed by the open one extended to `today`. */
-export function listPauses(health: TrackingHealth, today: LocalDate): Pause[] {
-  const startedAt = getOpenPauseStart(health);
-  if (!startedAt) return health.endedPauses;
-  return appendPause(health.endedPauses, createPause(startedAt, today, false));
+export function listPauses(
+  endedPauses: Pause[],
+  openPauseStart: Timestamp | null,
+  today: LocalDate,
+): Pause[] {
+  if (!openPauseStart) return endedPauses;
+  return appendPause(endedPauses, createPause(openPauseStart, today, false));
 }

@@ -42,6 +42,12 @@ export function createServices(platform: ServicePlatform) {
         transaction.updateState({ settings: { ...transaction.state.settings, ...changes } }),
       ),
 
+    async repairStorage(): Promise<void> {
+      await store.discardUnreadableValues();
+      await store.open();
+      await handlePlacesChanged();
+    },
+
     /** Reports that the app entered or left the foreground. Never rejects. */
     async setAppActive(isActive: boolean): Promise<void> {
       await logFailure('tracking.setAppActive', tracking.setAppActive(isActive));

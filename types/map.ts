@@ -1,3 +1,4 @@
+import type { MapBounds } from '@/domain/mapBounds';
 import type { Coordinates } from '@/domain/place';
 
 import type { Region } from './location';
@@ -9,11 +10,6 @@ export interface MapMarker extends Region {
   /** `#RRGGBB` */
   color: string;
   isDraggable?: boolean;
-}
-
-export interface MapBounds {
-  southWest: Coordinates;
-  northEast: Coordinates;
 }
 
 /** The map fills its parent. */

@@ -1,4 +1,5 @@
 import { getMonth, type Month } from '@/domain/time';
+import type { VisitKey } from '@/domain/visit';
 
 import {
   INITIAL_STATE,
@@ -26,8 +27,8 @@ export const INITIAL_SNAPSHOT: StoreSnapshot = {
   unreadableMonths: [],
 };
 
-export function groupByMonth(visits: readonly StoredVisit[]): Map<Month, StoredVisit[]> {
-  const groups = new Map<Month, StoredVisit[]>();
+export function groupByMonth<T extends VisitKey>(visits: readonly T[]): Map<Month, T[]> {
+  const groups = new Map<Month, T[]>();
   for (const visit of visits) {
     const month = getMonth(visit.localDate);
     const group = groups.get(month) ?? [];

@@ -1,0 +1,9 @@
+import { Screen } from '@/components/Screen';
+
+export function InfoScreen() {
+  return (
+    <Screen title="Info" isTab>
+      {null}
+    </Screen>
+  );
+}

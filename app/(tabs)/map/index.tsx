@@ -1,0 +1,9 @@
+import { Screen } from '@/components/Screen';
+
+export function MapScreen() {
+  return (
+    <Screen title="Map" isTab>
+      {null}
+    </Screen>
+  );
+}

@@ -1,0 +1,9 @@
+import { Screen } from '@/components/Screen';
+
+export function OverviewScreen() {
+  return (
+    <Screen title="Overview" isTab>
+      {null}
+    </Screen>
+  );
+}

@@ -1,0 +1,9 @@
+import { Screen } from '@/components/Screen';
+
+export function PlacesScreen() {
+  return (
+    <Screen title="Places" isTab>
+      {null}
+    </Screen>
+  );
+}

@@ -1,0 +1,8 @@
+import { Image } from 'react-native';
+
+import logoImage from '@/assets/logo.png';
+
+/** White; for use on the brand gradient. */
+export function Logo({ size }: { size: number }) {
+  return <Image aria-hidden source={logoImage} style={{ width: size, height: size }} />;
+}
