@@ -1,5 +1,5 @@
 import { compareVisits, groupDayRecords, summarizeYear } from '@/domain/counts';
-import { listPauses } from '@/domain/health';
+import { getOpenPauseStart, listPauses } from '@/domain/health';
 import { listPausedDates } from '@/domain/pauses';
 import { getLocalDate, getYear } from '@/domain/time';
 import type { Services } from '@/services/createServices';
@@ -39,6 +39,8 @@ export async function readReport(services: Services) {
         departureEstimated: visit.departureEstimated,
       })),
     counts: Object.fromEntries(years.map((year) => [year, Object.fromEntries(listCounts(year))])),
-    pausedDates: listPausedDates(listPauses(state.health, getLocalDate(now))),
+    pausedDates: listPausedDates(
+      listPauses(state.health.endedPauses, getOpenPauseStart(state.health), getLocalDate(now)),
+    ),
   };
 }

@@ -1,0 +1,5 @@
+import type { MapViewProps } from '@/types/map';
+
+export function StandInMapView(_props: MapViewProps) {
+  return null;
+}
