@@ -78,3 +78,10 @@ export function getDistanceM(from: Coordinates, to: Coordinates): number {
     units: 'meters',
   });
 }
+
+export function containsPosition(
+  circle: Coordinates & Pick<Place, 'radiusM'>,
+  position: Coordinates,
+): boolean {
+  return getDistanceM(circle, position) <= circle.radiusM;
+}

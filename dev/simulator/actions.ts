@@ -1,11 +1,10 @@
 import { PERIODIC_TASK_INTERVAL_MS } from '@/constants/limits';
-import type { Coordinates } from '@/domain/place';
+import { containsPosition, type Coordinates } from '@/domain/place';
 
 import type { SampleRecords } from '../sampleData/generateRecords';
 import { storeRecords } from '../sampleData/storeRecords';
 import { anchorClock, getSimulatedMs } from '../standIns/clock';
 import { getDeviceState, INITIAL_POSITION, useDeviceState } from '../standIns/deviceState';
-import { containsPosition } from '../standIns/location';
 import { clearStorage } from '../standIns/storage';
 import { location, services } from './appProcess';
 

@@ -1,12 +1,9 @@
 import { getAccessProblem, type LocationAccess, type PermissionState } from '@/domain/health';
-import { type Coordinates, getDistanceM } from '@/domain/place';
-import type { GeofenceEvent, LocationProvider, Region } from '@/types/location';
+import { containsPosition, type Coordinates } from '@/domain/place';
+import type { GeofenceEvent, LocationProvider } from '@/types/location';
 
 import { getDeviceState, setDeviceState } from './deviceState';
 import { showPrompt } from './systemUi';
-
-export const containsPosition = (region: Region, position: Coordinates) =>
-  getDistanceM(region, position) <= region.radiusM;
 
 const getPermissionState = () => getDeviceState().access.permissionState;
 
