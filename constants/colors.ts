@@ -25,6 +25,7 @@ export const lightColors = {
   warningContainer: '#FFF1CF',
   onWarningContainer: '#5C4300',
   success: '#1B7A43',
+  chartBase: '#305DDE',
 };
 
 export const darkColors: typeof lightColors = {
@@ -39,4 +40,5 @@ export const darkColors: typeof lightColors = {
   warningContainer: '#40310F',
   onWarningContainer: '#FFDF9B',
   success: '#4ADE80',
+  chartBase: '#5C85F5',
 };
