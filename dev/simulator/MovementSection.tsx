@@ -1,9 +1,8 @@
 import { useStore } from 'zustand';
 
-import { listLivePlaces } from '@/domain/place';
+import { containsPosition, listLivePlaces } from '@/domain/place';
 
 import { setDeviceState, useDeviceState } from '../standIns/deviceState';
-import { containsPosition } from '../standIns/location';
 import { leaveAllPlaces, moveDevice } from './actions';
 import { services } from './appProcess';
 import { ActionButton, Section, Toggle } from './controls';
