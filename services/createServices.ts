@@ -5,6 +5,9 @@ import { runPendingCascade } from './records/cascade';
 import { createPlaceService } from './records/placeService';
 import { createVisitService } from './records/visitService';
 import { RecordStore } from './storage/recordStore';
+import { createAccountService } from './sync/accountService';
+import { createSyncContext } from './sync/context';
+import { createSyncService } from './sync/syncService';
 import { createLocationAccessService } from './tracking/locationAccessService';
 import { createTrackingService } from './tracking/trackingService';
 
@@ -26,6 +29,9 @@ export function createServices(platform: ServicePlatform) {
     await logFailure('runPendingCascade', runPendingCascade(store, clock));
   }
 
+  const syncContext = createSyncContext(platform, store, handlePlacesChanged);
+  const sync = createSyncService(syncContext);
+
   return {
     clock,
     logError,
@@ -34,6 +40,8 @@ export function createServices(platform: ServicePlatform) {
     locationAccess: createLocationAccessService(platform, tracking),
     places: createPlaceService(platform, store, handlePlacesChanged),
     visits: createVisitService(clock, store),
+    sync,
+    account: createAccountService(syncContext, sync.requestSync),
 
     requestNotificationPermission: () => notifier.requestPermission(),
 
@@ -46,17 +54,19 @@ export function createServices(platform: ServicePlatform) {
       await store.discardUnreadableValues();
       await store.open();
       await handlePlacesChanged();
+      sync.requestSync();
     },
 
-    /** Reports that the app entered or left the foreground. Never rejects. */
+    /** Reports that the app entered or left the foreground. Never rejects or awaits a sync. */
     async setAppActive(isActive: boolean): Promise<void> {
+      sync.setAppActive(isActive);
       await logFailure('tracking.setAppActive', tracking.setAppActive(isActive));
       if (isActive) await logFailure('runPendingCascade', runPendingCascade(store, clock));
     },
 
     /** The body of the periodic background task. */
     async runPeriodicTask(): Promise<void> {
-      await tracking.checkTrackingHealth();
+      await tracking.checkTrackingHealth().finally(sync.syncNow);
     },
   };
 }

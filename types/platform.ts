@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 
+import type { CloudBackend } from './cloud';
 import type { Clock, FileSharer, KeyValueStorage, NetworkMonitor, Notifier } from './device';
 import type { Geocoder, LocationProvider } from './location';
 import type { MapViewProps } from './map';
@@ -11,6 +12,8 @@ export interface ServicePlatform {
   location: LocationProvider;
   notifier: Notifier;
   network: NetworkMonitor;
+  /** Evaluates and initialises Firebase. Absent in a build that has no Firebase settings. */
+  loadCloudBackend?(): Promise<CloudBackend>;
   /** Returns a random UUID. */
   createId(): string;
   /** Logs, on the device only, an error that has no caller to receive it. */

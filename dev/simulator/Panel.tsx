@@ -8,6 +8,7 @@ import { location } from './appProcess';
 import { ClockSection } from './ClockSection';
 import { ActionButton, Choice, Section, Toggle, usePanelBusy } from './controls';
 import { MovementSection } from './MovementSection';
+import { SyncSection } from './SyncSection';
 
 const LARGE_SAMPLE = { placeCount: MAX_PLACE_COUNT, yearCount: 5, visitCount: 5000 };
 
@@ -54,6 +55,7 @@ export function Panel() {
           onChange={(screenSize) => setDeviceState({ screenSize })}
         />
       </Section>
+      <SyncSection />
       <Section title="Faults">
         <Choice
           label="Geocoder"

@@ -28,6 +28,8 @@ export const services: Services = createServices({
   location: location.provider,
   notifier,
   network,
+  loadCloudBackend: async () =>
+    (await import('../firebase/simulatorBackend')).createSimulatorBackend(),
   createId: () => createUuid(),
   logError: (message, cause) => console.error(message, cause),
 });
