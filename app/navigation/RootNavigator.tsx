@@ -4,6 +4,11 @@ import { useMemo } from 'react';
 
 import { commonText } from '@/constants/text/common';
 
+import { CreateAccountScreen } from '../account/createAccount';
+import { DeleteAccountScreen } from '../account/deleteAccount';
+import { MergeChoiceScreen } from '../account/mergeChoice';
+import { ResetPasswordScreen } from '../account/resetPassword';
+import { SignInScreen } from '../account/signIn';
 import { createNavigationTheme, useAppTheme } from '../config/theme';
 import { DisclaimerScreen } from '../disclaimer';
 import { HelpScreen } from '../help';
@@ -40,6 +45,11 @@ export function RootNavigator() {
             <Stack.Screen name="Share" component={ShareScreen} />
             <Stack.Screen name="Privacy" component={PrivacyScreen} />
             <Stack.Screen name="Disclaimer" component={DisclaimerScreen} />
+            <Stack.Screen name="SignIn" component={SignInScreen} />
+            <Stack.Screen name="CreateAccount" component={CreateAccountScreen} />
+            <Stack.Screen name="ResetPassword" component={ResetPasswordScreen} />
+            <Stack.Screen name="MergeChoice" component={MergeChoiceScreen} />
+            <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
           </>
         ) : (
           <Stack.Screen name="Intro" component={IntroScreen} />

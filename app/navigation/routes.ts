@@ -1,6 +1,9 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
-import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
 
 import type { Month } from '@/domain/time';
 
@@ -23,7 +26,15 @@ export type RootParamList = {
   Share: undefined;
   Privacy: undefined;
   Disclaimer: undefined;
+  /** `email` carries the typed address between the three forms. */
+  SignIn: { email: string };
+  CreateAccount: { email: string };
+  ResetPassword: { email: string };
+  MergeChoice: { email: string };
+  DeleteAccount: { email: string };
 };
+
+export type RootNavigation = NativeStackNavigationProp<RootParamList>;
 
 export type RootScreenProps<Name extends keyof RootParamList> = NativeStackScreenProps<
   RootParamList,
