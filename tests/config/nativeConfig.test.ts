@@ -25,7 +25,6 @@ const readRepositoryFile = (filePath) => readFileSync(path.join(REPOSITORY_ROOT,
 
 /** Runs the real CLI with `variables` only: neither `.env` files nor the caller's settings. */
 function introspectConfig(variables) {
-  const { PATH, HOME, TMPDIR } = process.env;
   const { status, stdout, stderr } = spawnSync(
     'npx',
     ['expo', 'config', '--type', 'introspect', '--json'],
@@ -33,9 +32,9 @@ function introspectConfig(variables) {
       cwd: REPOSITORY_ROOT,
       encoding: 'utf8',
       env: {
-        PATH,
-        HOME,
-        TMPDIR,
+        PATH: process.env.PATH,
+        HOME: process.env.HOME,
+        TMPDIR: process.env.TMPDIR,
         EXPO_OFFLINE: '1',
         EXPO_NO_TELEMETRY: '1',
         EXPO_NO_DOTENV: '1',
