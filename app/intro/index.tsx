@@ -1,5 +1,20 @@
-import { Screen } from '@/components/Screen';
+import { StatusBar } from 'expo-status-bar';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { BrandGradient } from '@/components/BrandGradient';
+
+import { DisclosurePage } from './DisclosurePage';
+import { WelcomePage } from './WelcomePage';
 
 export function IntroScreen() {
-  return <Screen title="Intro">{null}</Screen>;
+  const [hasStarted, setHasStarted] = useState(false);
+  return (
+    <BrandGradient variant="screen" style={styles.screen}>
+      <StatusBar style="light" />
+      {hasStarted ? <DisclosurePage /> : <WelcomePage onStart={() => setHasStarted(true)} />}
+    </BrandGradient>
+  );
 }
+
+const styles = StyleSheet.create({ screen: { flex: 1 } });
