@@ -1,0 +1,61 @@
+import { memo, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+
+import { CARD_RADIUS } from '@/constants/layout';
+import { MAX_RADIUS_M } from '@/constants/limits';
+import { placeEditorText } from '@/constants/text/placeEditor';
+import { getCircleBounds } from '@/domain/mapBounds';
+import type { Coordinates } from '@/domain/place';
+
+import { useAppTheme } from '../config/theme';
+import { PinMap } from './PinMap';
+
+/** The camera zooms in steps, so that the circle visibly grows as the slider moves. */
+const CAMERA_RADII_M = [200, 450];
+
+interface CirclePreviewProps {
+  coordinates: Coordinates;
+  radiusM: number;
+  address: string;
+  /** Displays `address` below the map. */
+  hasCaption: boolean;
+}
+
+export const CirclePreview = memo(function CirclePreview({
+  coordinates,
+  radiusM,
+  address,
+  hasCaption,
+}: CirclePreviewProps) {
+  const { colors } = useAppTheme();
+  const cameraRadiusM = CAMERA_RADII_M.find((stepM) => stepM >= radiusM) ?? MAX_RADIUS_M;
+  const bounds = useMemo(
+    () => getCircleBounds([{ ...coordinates, radiusM: cameraRadiusM }]),
+    [coordinates, cameraRadiusM],
+  );
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={placeEditorText.formatPreviewLabel(address, radiusM)}
+      style={[styles.preview, { backgroundColor: colors.surfaceVariant }]}
+    >
+      <View style={styles.map}>
+        <PinMap coordinates={coordinates} radiusM={radiusM} bounds={bounds} />
+      </View>
+      {hasCaption && (
+        <Text variant="bodyMedium" style={styles.caption}>
+          {placeEditorText.formatPinCaption(address)}
+        </Text>
+      )}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  preview: { overflow: 'hidden', borderRadius: CARD_RADIUS },
+  map: { height: 150, pointerEvents: 'none' },
+  caption: { paddingHorizontal: 14, paddingVertical: 8 },
+});
