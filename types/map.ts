@@ -10,6 +10,8 @@ export interface MapMarker extends Region {
   /** `#RRGGBB` */
   color: string;
   isDraggable?: boolean;
+  /** Draws the pin above the others. */
+  isSelected?: boolean;
 }
 
 /** The map fills its parent. */
@@ -20,10 +22,19 @@ export interface MapViewProps {
   isDark: boolean;
   /** False for a preview that ignores gestures. Defaults to true. */
   isInteractive?: boolean;
+  /** Height in points that the status bar and banners cover; `bounds` are fitted below it. */
+  topInset?: number;
   /** Height in points that a sheet covers at the bottom; `bounds` are fitted above it. */
   bottomInset?: number;
   onMarkerPress?(markerId: string): void;
   onMarkerDragEnd?(markerId: string, coordinates: Coordinates): void;
   /** Not called for a press on a pin. */
   onMapPress?(coordinates: Coordinates): void;
+}
+
+/** The props of the component with which a map implementation draws one marker. */
+export interface MapMarkerProps extends MapMarker {
+  outlineColor: string;
+  onPress: MapViewProps['onMarkerPress'];
+  onDragEnd: MapViewProps['onMarkerDragEnd'];
 }
