@@ -8,6 +8,8 @@ export const lightMapColors = {
   water: '#BEE2F8',
   label: '#55525C',
   pinOutline: '#FFFFFF',
+  /** Darker than the theme's `inactive`, for 3:1 contrast with `land`. */
+  inactivePin: '#7D838C',
 };
 
 export type MapColors = typeof lightMapColors;
@@ -20,6 +22,7 @@ export const darkMapColors: MapColors = {
   water: '#1B3449',
   label: '#CAC4D0',
   pinOutline: '#1C1B1F',
+  inactivePin: '#B2B7BF',
 };
 
 /** A square SVG with the tip of the pin at the centre of its bottom edge. */

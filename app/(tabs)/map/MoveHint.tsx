@@ -4,7 +4,7 @@ import { Text } from 'react-native-paper';
 
 import { useAppTheme } from '@/app/config/theme';
 import { Icon } from '@/components/Icon';
-import { CARD_RADIUS, SCREEN_PADDING } from '@/constants/layout';
+import { CARD_RADIUS } from '@/constants/layout';
 import { mapText } from '@/constants/text/map';
 
 export function MoveHint() {
@@ -27,7 +27,7 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     gap: 6,
     maxWidth: '94%',
-    marginBottom: SCREEN_PADDING / 2,
+    marginTop: 8,
     paddingHorizontal: 12,
     paddingVertical: 7,
     borderRadius: CARD_RADIUS,

@@ -7,6 +7,7 @@ import { useScreenPlatform } from '@/app/store/appContext';
 import { StorageBanner } from '@/components/StorageBanner';
 import { TrackingBanner } from '@/components/TrackingBanner';
 import { SCREEN_PADDING } from '@/constants/layout';
+import { darkMapColors, lightMapColors } from '@/constants/map';
 import { commonText } from '@/constants/text/common';
 import type { Place } from '@/domain/place';
 import type { MapMarker } from '@/types/map';
@@ -47,8 +48,7 @@ export function PlacesMap({ places }: { places: readonly Place[] }) {
     const isSelected = place.id === draft?.id;
     const { id, latitude, longitude, radiusM } = isSelected ? draft : place;
     const activeColor = isSelected || !draft ? colors.primary : colors.accent;
-    // `inactive` has too little contrast on the light map.
-    const inactiveColor = dark ? colors.inactive : colors.outline;
+    const inactiveColor = (dark ? darkMapColors : lightMapColors).inactivePin;
     return {
       id,
       latitude,
@@ -89,5 +89,5 @@ export function PlacesMap({ places }: { places: readonly Place[] }) {
 const styles = StyleSheet.create({
   screen: { flex: 1, overflow: 'hidden' },
   header: { gap: 8, paddingHorizontal: SCREEN_PADDING, pointerEvents: 'box-none' },
-  uncoveredArea: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'none' },
+  uncoveredArea: { flex: 1, pointerEvents: 'none' },
 });
