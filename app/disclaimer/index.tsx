@@ -1,5 +1,7 @@
-import { Screen } from '@/components/Screen';
+import type { RootScreenProps } from '@/app/navigation/routes';
+import { TextPage } from '@/components/TextPage';
+import { disclaimerText } from '@/constants/text/disclaimer';
 
-export function DisclaimerScreen() {
-  return <Screen title="Disclaimer">{null}</Screen>;
+export function DisclaimerScreen({ navigation }: RootScreenProps<'Disclaimer'>) {
+  return <TextPage {...disclaimerText} onBack={navigation.goBack} />;
 }

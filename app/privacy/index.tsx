@@ -1,5 +1,7 @@
-import { Screen } from '@/components/Screen';
+import type { RootScreenProps } from '@/app/navigation/routes';
+import { TextPage } from '@/components/TextPage';
+import { privacyText } from '@/constants/text/privacy';
 
-export function PrivacyScreen() {
-  return <Screen title="Privacy">{null}</Screen>;
+export function PrivacyScreen({ navigation }: RootScreenProps<'Privacy'>) {
+  return <TextPage {...privacyText} onBack={navigation.goBack} />;
 }

@@ -1,0 +1,28 @@
+export const infoText = {
+  recording: 'Recording',
+  checking: 'Checking your phone’s settings',
+  permissionStates: {
+    always: 'Location: Always',
+    whenInUse: 'Location: While using',
+    denied: 'Location: Denied',
+    unknown: 'Location: Not set',
+  },
+  preciseLocation: 'Precise location',
+  locationServices: 'Location services',
+  backgroundRefresh: 'Background App Refresh',
+  registration: 'Watching your places',
+  fix: 'Fix',
+  formatPassed: (checkName: string) => `${checkName}, OK`,
+  formatFix: (checkName: string) => `Fix ${checkName}`,
+  theme: 'Theme',
+  themePreferences: { system: 'System', light: 'Light', dark: 'Dark' },
+  recordLog: 'Record log',
+  links: 'Links',
+  linkLabels: {
+    supportUrl: 'Contact support',
+    privacyPolicyUrl: 'Full privacy policy',
+    storeUrl: 'Daymark in the store',
+  },
+  formatLinkFailed: (url: string) => `The link did not open. Go to ${url} in your browser.`,
+  formatVersion: (version: string) => `Daymark ${version}`,
+};
