@@ -10,18 +10,24 @@ import { overviewText } from '@/constants/text/overview';
 
 import type { MonthCount } from './useMonthCounts';
 
-const CHART_HEIGHT = 118;
+/** What BarChart reserves above and below the bars. */
+const VERTICAL_PADDING = 52;
 const LABEL_FONT_SIZE = 12;
+/** Keeps adjacent labels apart at 320 pt. */
+const THREE_DIGIT_FONT_SIZE = 10;
 const LABEL_GAP = 5;
 const BAR_RADIUS = 5;
 const MIN_BAR_HEIGHT = 3;
-/** The lowest top of the scale, so that a first record is not drawn as a full month. */
-const MIN_SCALE_COUNT = 5;
+const MAX_BAR_HEIGHT = 66;
+/** Low counts get a low chart, so that a first record is not drawn like a full month. */
+const MAX_HEIGHT_PER_COUNT = 10;
 
 export function MonthChart({ monthCounts }: { monthCounts: MonthCount[] }) {
   const { colors } = useAppTheme();
   const gradientId = useId();
   const [width, setWidth] = useState(0);
+  const maxCount = Math.max(...monthCounts.map(({ count }) => count));
+  const chartHeight = VERTICAL_PADDING + Math.min(MAX_BAR_HEIGHT, maxCount * MAX_HEIGHT_PER_COUNT);
 
   function renderBar({ bar }: BarChartRenderBarProps) {
     const { isEmpty, countText } = monthCounts[bar.dataIndex] ?? {};
@@ -33,7 +39,7 @@ export function MonthChart({ monthCounts }: { monthCounts: MonthCount[] }) {
           <Defs>
             <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
               <Stop offset="0" stopColor={colors.primary} />
-              <Stop offset="1" stopColor={colors.accent} />
+              <Stop offset="1" stopColor={colors.chartBase} />
             </LinearGradient>
           </Defs>
         )}
@@ -51,7 +57,7 @@ export function MonthChart({ monthCounts }: { monthCounts: MonthCount[] }) {
             y={top - LABEL_GAP}
             textAnchor="middle"
             fontFamily={fontFamilies.label}
-            fontSize={LABEL_FONT_SIZE}
+            fontSize={maxCount < 100 ? LABEL_FONT_SIZE : THREE_DIGIT_FONT_SIZE}
             fill={colors.onSurface}
           >
             {countText}
@@ -62,7 +68,10 @@ export function MonthChart({ monthCounts }: { monthCounts: MonthCount[] }) {
   }
 
   return (
-    <View style={styles.chart} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+    <View
+      style={[styles.chart, { height: chartHeight }]}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+    >
       {width > 0 && (
         <BarChart
           accessibilityLabel={overviewText.formatChartLabel(
@@ -72,8 +81,8 @@ export function MonthChart({ monthCounts }: { monthCounts: MonthCount[] }) {
           xKey="month"
           yKey="count"
           width={width}
-          height={CHART_HEIGHT}
-          yDomain={[0, Math.max(MIN_SCALE_COUNT, ...monthCounts.map(({ count }) => count))]}
+          height={chartHeight}
+          yDomain={[0, maxCount]}
           barWidthRatio={0.82}
           labelStrategy="show"
           showHorizontalGridLines={false}
@@ -96,5 +105,5 @@ export function MonthChart({ monthCounts }: { monthCounts: MonthCount[] }) {
 
 const styles = StyleSheet.create({
   // The negative margins cancel BarChart's fixed padding, which aligns the bars with the text.
-  chart: { height: CHART_HEIGHT, marginLeft: -14, marginRight: -18, marginBottom: -10 },
+  chart: { marginLeft: -14, marginRight: -18, marginBottom: -10 },
 });
