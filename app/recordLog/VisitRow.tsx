@@ -1,0 +1,55 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+
+import { useAppTheme } from '@/app/config/theme';
+import { IconAction } from '@/components/IconAction';
+import { Touchable } from '@/components/Touchable';
+import { formatVisitDuration, VisitSummary } from '@/components/VisitSummary';
+import { commonText } from '@/constants/text/common';
+import { recordLogText } from '@/constants/text/recordLog';
+import type { LoggedVisit } from '@/domain/recordLog';
+import { isOpen } from '@/domain/visit';
+
+import { formatRecordName } from './formatRecordName';
+
+interface VisitRowProps extends LoggedVisit {
+  onDelete(loggedVisit: LoggedVisit): void;
+}
+
+export const VisitRow = memo(function VisitRow({ visit, place, onDelete }: VisitRowProps) {
+  const { colors } = useAppTheme();
+  const requestDeletion = () => onDelete({ visit, place });
+  return (
+    <View style={[styles.row, { borderColor: colors.outlineVariant }]}>
+      {/* A tap does nothing here; keyboards and screen readers use the button beside it. */}
+      <Touchable role="group" tabIndex={-1} onLongPress={requestDeletion} style={styles.details}>
+        <View style={styles.titleRow}>
+          <Text variant="titleMedium" style={styles.placeName}>
+            {commonText.formatPlaceName(place)}
+          </Text>
+          <Text variant="labelLarge" style={isOpen(visit) && { color: colors.success }}>
+            {formatVisitDuration(visit)}
+          </Text>
+        </View>
+        <VisitSummary visit={visit} />
+      </Touchable>
+      <View style={styles.action}>
+        <IconAction
+          icon="trash-can-outline"
+          label={recordLogText.formatDeleteAction(formatRecordName({ visit, place }))}
+          color={colors.outline}
+          onPress={requestDeletion}
+        />
+      </View>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: 4, borderBottomWidth: 1 },
+  details: { flex: 1, gap: 2, paddingVertical: 10, userSelect: 'none' },
+  titleRow: { flexDirection: 'row', alignItems: 'baseline', gap: 12 },
+  placeName: { flex: 1 },
+  action: { marginEnd: -12 },
+});
