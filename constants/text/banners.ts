@@ -19,7 +19,7 @@ export const trackingBannerText = {
 
 export const storageText = {
   formatUnreadableMonths: (monthNames: string[]) =>
-    `Records for ${monthNames.join(', ')} cannot be read, so your totals may be too low.`,
+    `Records for ${monthNames.length > 2 ? `${monthNames.length} months` : monthNames.join(' and ')} cannot be read, so your totals may be too low.`,
   fix: 'Fix',
   unreadableTitle: 'Your records cannot be read',
   unreadableMessage:
