@@ -28,6 +28,8 @@ function startEmulators(): void {
   );
 
   createInterface({ input: cliProcess.stdout }).on('line', (line) => {
+    // Ctrl-C reaches the CLI through several parent processes, which it reports as a forced exit.
+    if (cliProcess.killed) return;
     console.log(line);
     if (!line.includes('All emulators ready')) return;
     seedTestLogin().catch((error) => console.error('seedTestLogin failed', error));

@@ -1,6 +1,6 @@
 import { type FirebaseOptions, initializeApp } from 'firebase/app';
 import { type Auth, initializeAuth, type Persistence } from 'firebase/auth';
-import { type Firestore, getFirestore } from 'firebase/firestore/lite';
+import { type Firestore, getFirestore, setLogLevel } from 'firebase/firestore/lite';
 
 import type { CloudBackend } from '@/types/cloud';
 
@@ -22,6 +22,8 @@ export function createFirebaseBackend({
   appName,
   connectEmulators,
 }: FirebaseBackendOptions): CloudBackend {
+  // The SDK would log each failed request with its body, which holds addresses and coordinates.
+  setLogLevel('silent');
   const app = initializeApp(options, appName);
   const auth = initializeAuth(app, { persistence });
   const firestore = getFirestore(app);

@@ -6,7 +6,6 @@ import {
   getCount,
   getFirestore,
   serverTimestamp,
-  setLogLevel,
   writeBatch,
 } from 'firebase/firestore/lite';
 
@@ -14,9 +13,6 @@ import { FIRESTORE_ADDRESS, PROJECT_ID } from '@/dev/firebase/settings';
 import { CloudError } from '@/domain/cloudError';
 
 const MAX_BATCH_SIZE = 500;
-
-// The SDK logs a warning for each request that a test makes fail.
-setLogLevel('silent');
 
 /** The emulator's "owner" token bypasses the security rules, as a server does. */
 const adminFirestore = getFirestore(initializeApp({ projectId: PROJECT_ID }, 'admin'));
