@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
 import { useAppTheme } from '@/app/config/theme';
@@ -13,19 +13,26 @@ import { isOpen } from '@/domain/visit';
 
 import { formatRecordName } from './formatRecordName';
 
+/** At a font scale of 1. With larger text the duration wraps below the name. */
+const MIN_NAME_WIDTH = 120;
+
 interface VisitRowProps extends LoggedVisit {
   onDelete(loggedVisit: LoggedVisit): void;
 }
 
 export const VisitRow = memo(function VisitRow({ visit, place, onDelete }: VisitRowProps) {
   const { colors } = useAppTheme();
+  const { fontScale } = useWindowDimensions();
   const requestDeletion = () => onDelete({ visit, place });
   return (
     <View style={[styles.row, { borderColor: colors.outlineVariant }]}>
       {/* A tap does nothing here; keyboards and screen readers use the button beside it. */}
       <Touchable role="group" tabIndex={-1} onLongPress={requestDeletion} style={styles.details}>
         <View style={styles.titleRow}>
-          <Text variant="titleMedium" style={styles.placeName}>
+          <Text
+            variant="titleMedium"
+            style={[styles.placeName, { flexBasis: MIN_NAME_WIDTH * fontScale }]}
+          >
             {commonText.formatPlaceName(place)}
           </Text>
           <Text variant="labelLarge" style={isOpen(visit) && { color: colors.success }}>
@@ -49,7 +56,7 @@ export const VisitRow = memo(function VisitRow({ visit, place, onDelete }: Visit
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: 4, borderBottomWidth: 1 },
   details: { flex: 1, gap: 2, paddingVertical: 10, userSelect: 'none' },
-  titleRow: { flexDirection: 'row', alignItems: 'baseline', gap: 12 },
-  placeName: { flex: 1 },
+  titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 12 },
+  placeName: { flexGrow: 1, flexShrink: 1 },
   action: { marginEnd: -12 },
 });

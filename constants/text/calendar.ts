@@ -27,6 +27,7 @@ export const calendarText = {
     future: 'in the future',
   },
   formatTotalCaption: (unitName: string, periodName: string) => `${unitName} in ${periodName}`,
+  unknownTotal: 'Cannot be read',
   incompleteTotal: 'May be too low',
   formatUnmarkTitle: (dateName: string) => `Unmark ${dateName}?`,
   formatRemoval,

@@ -13,7 +13,8 @@ import { MonthHeader } from './MonthHeader';
 
 const CARD_PADDING = 6;
 const CARD_BORDER_WIDTH = 1;
-const MIN_OUTLINED_WIDTH = 7 * MIN_TARGET_SIZE + 2 * (CARD_PADDING + CARD_BORDER_WIDTH);
+const MIN_OUTLINED_WIDTH =
+  7 * MIN_TARGET_SIZE + 2 * (SCREEN_PADDING + CARD_BORDER_WIDTH + CARD_PADDING);
 const SWIPE_SLOP = 16;
 const MIN_SWIPE_DISTANCE = 56;
 
@@ -43,6 +44,7 @@ export function MonthCard({ place, month, onMonthChange }: MonthCardProps) {
 
   return (
     <View
+      style={styles.container}
       onLayout={({ nativeEvent }) => setIsNarrow(nativeEvent.layout.width < MIN_OUTLINED_WIDTH)}
     >
       <Card style={[styles.card, isNarrow && styles.edgeToEdge]}>
@@ -58,6 +60,7 @@ export function MonthCard({ place, month, onMonthChange }: MonthCardProps) {
 }
 
 const styles = StyleSheet.create({
-  card: { padding: CARD_PADDING, borderWidth: CARD_BORDER_WIDTH },
-  edgeToEdge: { marginHorizontal: -SCREEN_PADDING, marginVertical: -CARD_PADDING, borderWidth: 0 },
+  container: { marginHorizontal: -SCREEN_PADDING },
+  card: { marginHorizontal: SCREEN_PADDING, padding: CARD_PADDING, borderWidth: CARD_BORDER_WIDTH },
+  edgeToEdge: { marginHorizontal: 0, paddingVertical: 0, borderWidth: 0 },
 });

@@ -32,13 +32,16 @@ function TotalTile({ place, year, months, periodName }: TotalTileProps) {
     commonText.formatUnit(count, place.mode),
     periodName,
   );
-  const total = `${isLoading ? commonText.loading : count} ${caption}`;
+  const isUnknown = isIncomplete && count === 0;
+  const countLabel = isUnknown ? '–' : count;
+  const warning = isUnknown ? calendarText.unknownTotal : calendarText.incompleteTotal;
+  const total = `${isLoading ? commonText.loading : countLabel} ${caption}`;
 
   return (
     <Card
       accessible
       role="group"
-      aria-label={isIncomplete ? `${total}. ${calendarText.incompleteTotal}` : total}
+      aria-label={isIncomplete ? `${total}. ${warning}` : total}
       style={[styles.tile, { flexBasis: MIN_TILE_WIDTH * fontScale }]}
     >
       {isLoading ? (
@@ -48,14 +51,14 @@ function TotalTile({ place, year, months, periodName }: TotalTileProps) {
           style={{ height: fonts.displaySmall.lineHeight }}
         />
       ) : (
-        <Text variant="displaySmall">{count}</Text>
+        <Text variant="displaySmall">{countLabel}</Text>
       )}
       <Text variant="bodyMedium" style={{ color: colors.onSurfaceVariant }}>
         {caption}
       </Text>
       {isIncomplete && (
         <Text variant="labelMedium" style={{ color: colors.onWarningContainer }}>
-          {calendarText.incompleteTotal}
+          {warning}
         </Text>
       )}
     </Card>
