@@ -16,8 +16,7 @@ export const overviewText = {
 
   emptyTitle: 'No records yet',
   emptyWithoutPlaces: 'Add your workplace, and Daymark counts the days you are there.',
-  emptyWithPlaces:
-    'Totals appear after your first arrival. You can also mark earlier days yourself.',
+  emptyWithPlaces: 'Totals appear after your first arrival. You can mark past days too.',
   markDays: 'Mark days by hand',
 
   formatUnitInYear,
@@ -56,6 +55,6 @@ export const statusText = {
     `Recording ${placeCount} ${placeCount === 1 ? 'place' : 'places'}`,
   awaitingArrival: 'Ready for your next arrival',
   notRecording: 'Not recording',
-  paused: 'Arrivals are missed until tracking is on',
+  paused: 'Arrivals are not being counted',
   noActivePlace: 'Make a place active in Places to start',
 };
