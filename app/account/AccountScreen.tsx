@@ -45,7 +45,7 @@ export function AccountScreen({ title, message, children, footer }: AccountScree
         contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + BLOCK_GAP }]}
       >
         <View style={[styles.header, !isCompact && styles.regularHeader]}>
-          <Logo size={isCompact ? 52 : 96} />
+          <Logo size={isCompact ? 60 : 96} />
           <Text
             role="heading"
             variant="headlineLarge"
@@ -77,7 +77,7 @@ export function AccountScreen({ title, message, children, footer }: AccountScree
 const styles = StyleSheet.create({
   screen: { flex: 1 },
   content: { flexGrow: 1, gap: BLOCK_GAP, paddingHorizontal: SCREEN_PADDING + 8 },
-  header: { alignItems: 'center', gap: 8, paddingTop: 16 },
+  header: { alignItems: 'center', gap: 8, paddingTop: 20 },
   regularHeader: { paddingTop: MIN_TARGET_SIZE + 16, paddingBottom: 16 },
   centered: { alignSelf: 'stretch', textAlign: 'center' },
   footer: { marginTop: 'auto' },
