@@ -60,11 +60,15 @@ export function createSyncService(context: SyncContext) {
     if (isAppActive) void syncNow();
   }
 
+  /** Nothing retries a sign-in, so its failure would otherwise stay for the life of the process. */
+  function clearSignInFailure(): void {
+    if (!isSignedIn()) status.setState({ failure: null });
+  }
+
   function subscribeToTriggers(): (() => void)[] {
     return [
       platform.network.subscribe(() => {
-        // The failure of a sign-in no longer describes the network.
-        if (!isSignedIn()) status.setState({ failure: null });
+        clearSignInFailure();
         requestSync();
       }),
       store.snapshots.subscribe(({ state }, previous) => {
@@ -86,6 +90,7 @@ export function createSyncService(context: SyncContext) {
       if (!isAvailable) return;
       if (isActive !== isAppActive) {
         isAppActive = isActive;
+        clearSignInFailure();
         cancelTimer();
         unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
         unsubscribeFunctions = isActive ? subscribeToTriggers() : [];

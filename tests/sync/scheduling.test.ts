@@ -126,6 +126,8 @@ test('a slow sign-in shows "syncing", and an unreachable server "offline"', asyn
   expect(readState()).toBe('syncing');
   await advanceTime(SECOND_MS);
   expect([await result, readState()]).toEqual(['offline', 'offline']);
+  await device.services.setAppActive(true);
+  expect(readState()).toBe('off');
 });
 
 test('a sign-out does not wait for a stalled sync, and leaves no timer', async () => {
