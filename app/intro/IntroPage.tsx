@@ -82,7 +82,7 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: BLOCK_GAP, paddingHorizontal: PAGE_PADDING, paddingTop: 8 },
   header: { flexGrow: 5, alignItems: 'center', justifyContent: 'center', gap: BLOCK_GAP },
   centered: { textAlign: 'center' },
-  message: { maxWidth: 300 },
+  message: { maxWidth: 320 },
   features: { flexGrow: 1, gap: BLOCK_GAP },
   compactGap: { gap: 6 },
   feature: {

@@ -2,6 +2,7 @@ import { memo, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
+import { Icon } from '@/components/Icon';
 import { CARD_RADIUS } from '@/constants/layout';
 import { MAX_RADIUS_M } from '@/constants/limits';
 import { placeEditorText } from '@/constants/text/placeEditor';
@@ -18,15 +19,12 @@ interface CirclePreviewProps {
   coordinates: Coordinates;
   radiusM: number;
   address: string;
-  /** Displays `address` below the map. */
-  hasCaption: boolean;
 }
 
 export const CirclePreview = memo(function CirclePreview({
   coordinates,
   radiusM,
   address,
-  hasCaption,
 }: CirclePreviewProps) {
   const { colors } = useAppTheme();
   const cameraRadiusM = CAMERA_RADII_M.find((stepM) => stepM >= radiusM) ?? MAX_RADIUS_M;
@@ -45,17 +43,19 @@ export const CirclePreview = memo(function CirclePreview({
       <View style={styles.map}>
         <PinMap coordinates={coordinates} radiusM={radiusM} bounds={bounds} />
       </View>
-      {hasCaption && (
-        <Text variant="bodyMedium" style={styles.caption}>
-          {placeEditorText.formatPinCaption(address)}
+      <View style={styles.caption}>
+        <Icon name="map-marker-check" size={18} color={colors.primary} />
+        <Text variant="bodySmall" style={styles.address}>
+          {address}
         </Text>
-      )}
+      </View>
     </View>
   );
 });
 
 const styles = StyleSheet.create({
   preview: { overflow: 'hidden', borderRadius: CARD_RADIUS },
-  map: { height: 150, pointerEvents: 'none' },
-  caption: { paddingHorizontal: 14, paddingVertical: 8 },
+  map: { height: 140, pointerEvents: 'none' },
+  caption: { flexDirection: 'row', gap: 6, paddingHorizontal: 12, paddingVertical: 6 },
+  address: { flex: 1 },
 });

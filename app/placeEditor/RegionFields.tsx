@@ -19,7 +19,7 @@ export function RegionFields({ control, lookup }: PlaceFieldProps & { lookup: Po
   const {
     field: { value: radiusM, onChange: setRadiusM },
   } = useController({ control, name: 'radiusM' });
-  const { coordinates, address, isAddressDisplayed } = useChosenPosition(control);
+  const { coordinates, address } = useChosenPosition(control);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const { state } = lookup;
 
@@ -55,12 +55,7 @@ export function RegionFields({ control, lookup }: PlaceFieldProps & { lookup: Po
           <FieldError message={placeEditorText.positionErrors[state.reason]} />
         ))}
       {coordinates && (
-        <CirclePreview
-          coordinates={coordinates}
-          radiusM={radiusM}
-          address={address}
-          hasCaption={!isAddressDisplayed}
-        />
+        <CirclePreview coordinates={coordinates} radiusM={radiusM} address={address} />
       )}
       <RadiusSlider radiusM={radiusM} onChange={setRadiusM} />
       {isPickerOpen && (

@@ -92,7 +92,10 @@ export function PlaceEditorScreen({ navigation, route }: RootScreenProps<'PlaceE
       </KeyboardAwareScrollView>
       <KeyboardStickyView
         offset={{ opened: insets.bottom }}
-        style={[styles.footer, { backgroundColor: colors.background }]}
+        style={[
+          styles.footer,
+          { backgroundColor: colors.background, borderColor: colors.outlineVariant },
+        ]}
       >
         <PillButton
           label={commonText.save}
@@ -109,5 +112,9 @@ export function PlaceEditorScreen({ navigation, route }: RootScreenProps<'PlaceE
 
 const styles = StyleSheet.create({
   content: { gap: BLOCK_GAP, paddingHorizontal: SCREEN_PADDING, paddingBottom: 8 },
-  footer: { paddingHorizontal: SCREEN_PADDING, paddingVertical: FOOTER_PADDING },
+  footer: {
+    paddingHorizontal: SCREEN_PADDING,
+    paddingVertical: FOOTER_PADDING,
+    borderTopWidth: StyleSheet.hairlineWidth,
+  },
 });

@@ -9,8 +9,6 @@ interface ChosenPosition {
   /** Null until a position is chosen. The object changes only when the position does. */
   coordinates: Coordinates | null;
   address: string;
-  /** True when the address field displays `address`. */
-  isAddressDisplayed: boolean;
   isQueryUnconfirmed: boolean;
 }
 
@@ -25,7 +23,6 @@ export function useChosenPosition(control: Control<PlaceFormValues>): ChosenPosi
       [latitude, longitude],
     ),
     address,
-    isAddressDisplayed: addressQuery === address,
     isQueryUnconfirmed: hasUnconfirmedQuery({ address, addressQuery }),
   };
 }

@@ -1,5 +1,5 @@
 export const introText = {
-  tagline: 'Your days at work, counted and ready for your tax return.',
+  tagline: 'Your days at work, counted and ready for your\u00A0tax\u00A0return.',
   automaticRecording: 'Add a place once. Arrivals record themselves.',
   manualCorrection: 'Fix a missed day with one tap.',
   privacy: 'Only your places are tracked, never your route.',

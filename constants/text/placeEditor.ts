@@ -34,7 +34,6 @@ export const placeEditorText = {
   placePinHint: 'Zoom in to your place, then tap the map to drop the pin.',
   movePinHint: 'Tap the map or drag the pin to adjust it.',
   pin: 'Chosen position',
-  formatPinCaption: (address: string) => `The pin is at ${address}`,
   zoomToPin: 'Zoom to pin',
   confirmPosition: 'Use this position',
   formatPreviewLabel: (address: string, radiusM: number) =>
