@@ -8,26 +8,13 @@ import { Screen } from '@/components/Screen';
 import { BLOCK_GAP, PILL_HEIGHT, SCREEN_PADDING } from '@/constants/layout';
 import { commonText } from '@/constants/text/common';
 import { placeEditorText } from '@/constants/text/placeEditor';
-import { getCircleBounds, type MapBounds } from '@/domain/mapBounds';
 import type { Coordinates } from '@/domain/place';
 
 import { useAppTheme } from '../config/theme';
+import { useServices } from '../store/appContext';
 import { usePlaces } from '../store/selectors';
+import { getOverviewBounds, getPinBounds } from './pickerBounds';
 import { PinMap } from './PinMap';
-
-const WORLD_BOUNDS: MapBounds = {
-  southWest: { latitude: -50, longitude: -130 },
-  northEast: { latitude: 70, longitude: 160 },
-};
-const NEIGHBORHOOD_RADIUS_M = 1500;
-
-const getPinBounds = (coordinates: Coordinates, radiusM: number) =>
-  getCircleBounds([{ ...coordinates, radiusM: 2 * radiusM }]);
-
-function getOverviewBounds(places: readonly Coordinates[]): MapBounds {
-  if (places.length === 0) return WORLD_BOUNDS;
-  return getCircleBounds(places.map((place) => ({ ...place, radiusM: NEIGHBORHOOD_RADIUS_M })));
-}
 
 interface MapPickerProps {
   initialCoordinates: Coordinates | null;
@@ -39,14 +26,15 @@ interface MapPickerProps {
 
 /**
  * Covers the screen while mounted. It needs no location permission or geocoder: the camera starts
- * at the pin, else around the saved places, else on the whole world.
+ * at the pin, else around the saved places, else over the device's time zone.
  */
 export function MapPicker({ initialCoordinates, radiusM, onConfirm, onCancel }: MapPickerProps) {
   const { colors } = useAppTheme();
+  const { clock } = useServices();
   const places = usePlaces();
   const [coordinates, setCoordinates] = useState(initialCoordinates);
   const [bounds, setBounds] = useState(() =>
-    coordinates ? getPinBounds(coordinates, radiusM) : getOverviewBounds(places),
+    coordinates ? getPinBounds(coordinates, radiusM) : getOverviewBounds(places, clock.getNow()),
   );
 
   return (

@@ -88,7 +88,6 @@ export function PlaceEditorScreen({ navigation, route }: RootScreenProps<'PlaceE
         <RegionFields control={control} lookup={lookup} />
         <ModeField control={control} />
         <SwitchFields control={control} />
-        {savedPlace && <DeletePlaceButton place={savedPlace} onDelete={closeEditor} />}
       </KeyboardAwareScrollView>
       <KeyboardStickyView
         offset={{ opened: insets.bottom }}
@@ -97,11 +96,13 @@ export function PlaceEditorScreen({ navigation, route }: RootScreenProps<'PlaceE
           { backgroundColor: colors.background, borderColor: colors.outlineVariant },
         ]}
       >
+        {savedPlace && <DeletePlaceButton place={savedPlace} onDelete={closeEditor} />}
         <PillButton
           label={commonText.save}
           isBusy={isSaving || isClosing}
           disabled={lookup.isPositionPending}
           onPress={() => void form.handleSubmit(saveValues, showErrors)()}
+          style={styles.saveButton}
         />
       </KeyboardStickyView>
       {relocationDialog}
@@ -111,8 +112,13 @@ export function PlaceEditorScreen({ navigation, route }: RootScreenProps<'PlaceE
 }
 
 const styles = StyleSheet.create({
-  content: { gap: BLOCK_GAP, paddingHorizontal: SCREEN_PADDING, paddingBottom: 8 },
+  content: { gap: BLOCK_GAP, paddingHorizontal: SCREEN_PADDING, paddingBottom: 4 },
+  saveButton: { flexGrow: 1 },
   footer: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: SCREEN_PADDING,
     paddingHorizontal: SCREEN_PADDING,
     paddingVertical: FOOTER_PADDING,
     borderTopWidth: StyleSheet.hairlineWidth,

@@ -1,4 +1,4 @@
-import { memo, useRef } from 'react';
+import { memo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import ReanimatedSwipeable, {
   type SwipeableMethods,
@@ -32,6 +32,8 @@ export const PlaceRow = memo(function PlaceRow({
 }: PlaceRowProps) {
   const { colors } = useAppTheme();
   const swipeableRef = useRef<SwipeableMethods>(null);
+  // The row moves with the pointer, so the release that ends a swipe could also count as a press.
+  const [isSwiping, setIsSwiping] = useState(false);
   const mutedStyle = { color: colors.onSurfaceVariant };
   const stateText = placesText.formatState(place.active, place.mode);
   const labelParts = [
@@ -45,6 +47,8 @@ export const PlaceRow = memo(function PlaceRow({
     <ReanimatedSwipeable
       ref={swipeableRef}
       overshootRight={false}
+      onSwipeableOpenStartDrag={() => setIsSwiping(true)}
+      onSwipeableClose={() => setIsSwiping(false)}
       onSwipeableWillOpen={() => {
         swipeableRef.current?.close();
         onDelete(place);
@@ -65,6 +69,7 @@ export const PlaceRow = memo(function PlaceRow({
         onAccessibilityAction={({ nativeEvent }) => {
           if (nativeEvent.actionName === DELETE_ACTION.name) onDelete(place);
         }}
+        disabled={isSwiping}
         onPress={() => onEdit(place)}
         style={styles.row}
       >
