@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Keyboard } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { PillButton } from '@/components/PillButton';
 import { placesText } from '@/constants/text/places';
@@ -15,16 +15,15 @@ interface DeletePlaceButtonProps {
 
 export function DeletePlaceButton({ place, onDelete }: DeletePlaceButtonProps) {
   const [isConfirming, setIsConfirming] = useState(false);
+  // With large text the button wraps to its own row, which the focused field needs.
+  if (useKeyboardState(({ isVisible }) => isVisible)) return null;
   return (
     <>
       <PillButton
         variant="dangerText"
         icon="trash-can-outline"
         label={placesText.deletePlace}
-        onPress={() => {
-          Keyboard.dismiss();
-          setIsConfirming(true);
-        }}
+        onPress={() => setIsConfirming(true)}
       />
       {isConfirming && (
         <DeletePlaceDialog
