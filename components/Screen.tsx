@@ -40,7 +40,7 @@ export function Screen({ title, isTab = false, onBack, headerRight, children }: 
               {title}
             </Text>
           </View>
-          <View style={[styles.group, styles.actions]}>{headerRight}</View>
+          {headerRight ? <View style={[styles.group, styles.actions]}>{headerRight}</View> : null}
         </View>
         {isTab && <TrackingBanner />}
         <StorageBanner />
