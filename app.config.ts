@@ -37,6 +37,13 @@ function assertStoreVariables(buildPlatform: string | undefined): void {
       `EAS_BUILD_PROFILE=production requires environment variables that are not set: ${missingNames.join(', ')}. See docs/release.md.`,
     );
   }
+  // Firebase reserves this prefix for projects that exist only in the emulators.
+  const projectId = readVariable('EXPO_PUBLIC_FIREBASE_PROJECT_ID');
+  if (projectId?.startsWith('demo-')) {
+    throw new Error(
+      `EXPO_PUBLIC_FIREBASE_PROJECT_ID must name a real project, received ${projectId}`,
+    );
+  }
 }
 
 export default function createConfig(): ExpoConfig {

@@ -37,7 +37,7 @@ export function findBundleViolations({
   modules,
   fontNames,
 }: Bundle): string[] {
-  // Only the bundle has the inlined environment; only the sources have a host beside its port.
+  // Bytecode stores a host apart from its numeric port, so the sources are searched as well.
   const violations = findForbiddenText('the bundle', content.toString('latin1'));
   for (const { path, source } of modules) {
     if (path.startsWith('dev/')) violations.push(`module from dev/: ${path}`);

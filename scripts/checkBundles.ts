@@ -1,11 +1,15 @@
 import { execFileSync } from 'node:child_process';
-import { readFileSync, statSync } from 'node:fs';
+import { mkdirSync, readFileSync, statSync } from 'node:fs';
+import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import { type Bundle, findBundleViolations } from './bundleRules';
+import { SAMPLE_STORE_VARIABLES } from './sampleStoreVariables';
 
 const REPOSITORY_ROOT = path.join(__dirname, '..');
 const OUTPUT_DIRECTORY = path.join(REPOSITORY_ROOT, 'dist');
+/** Metro caches inlined environment values, so the check does not share its cache with a build. */
+const CACHE_DIRECTORY = path.join(tmpdir(), 'daymark-bundle-check');
 const PLATFORMS = ['ios', 'android'] as const;
 const FONT_EXTENSION = /^(ttf|otf|ttc|woff2?)$/;
 
@@ -42,9 +46,17 @@ function exportBundles(): void {
     ...['--output-dir', OUTPUT_DIRECTORY, '--source-maps', '--dump-assetmap'],
     ...(isBytecode ? [] : ['--no-bytecode']),
   ];
+  mkdirSync(CACHE_DIRECTORY, { recursive: true });
   execFileSync('npx', ['expo', 'export', ...options], {
     cwd: REPOSITORY_ROOT,
-    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+    env: {
+      ...process.env,
+      // With every setting present, no code of a store build is eliminated as unreachable.
+      ...SAMPLE_STORE_VARIABLES,
+      TMPDIR: CACHE_DIRECTORY,
+      EXPO_OFFLINE: '1',
+      EXPO_NO_TELEMETRY: '1',
+    },
     stdio: 'inherit',
   });
 }

@@ -6,20 +6,11 @@ import { parseEnv } from 'node:util';
 import { PNG } from 'pngjs';
 
 import { usageDescriptionText } from '@/constants/text/usageDescriptions';
+import { SAMPLE_STORE_VARIABLES } from '@/scripts/sampleStoreVariables';
 
 const REPOSITORY_ROOT = path.join(__dirname, '../..');
 
-const STORE_VARIABLES = {
-  EXPO_PUBLIC_FIREBASE_API_KEY: 'firebase-key',
-  EXPO_PUBLIC_FIREBASE_PROJECT_ID: 'firebase-project',
-  EXPO_PUBLIC_FIREBASE_APP_ID: 'firebase-app',
-  EXPO_PUBLIC_STORE_URL: 'https://daymark.example/get',
-  EXPO_PUBLIC_PRIVACY_POLICY_URL: 'https://daymark.example/privacy',
-  EXPO_PUBLIC_SUPPORT_URL: 'https://daymark.example/support',
-  GOOGLE_MAPS_ANDROID_API_KEY: 'android-maps-key',
-  GOOGLE_MAPS_IOS_API_KEY: 'ios-maps-key',
-};
-const STORE_BUILD = { ...STORE_VARIABLES, EAS_BUILD_PROFILE: 'production' };
+const STORE_BUILD = { ...SAMPLE_STORE_VARIABLES, EAS_BUILD_PROFILE: 'production' };
 
 const readRepositoryFile = (filePath) => readFileSync(path.join(REPOSITORY_ROOT, filePath));
 
@@ -141,7 +132,7 @@ describe('a store build', () => {
 describe('environment variables', () => {
   test('a store build with none fails and names each one', () => {
     expect(() => introspectConfig({ EAS_BUILD_PROFILE: 'production' })).toThrow(
-      `not set: ${Object.keys(STORE_VARIABLES).join(', ')}.`,
+      `not set: ${Object.keys(SAMPLE_STORE_VARIABLES).join(', ')}.`,
     );
   });
 
@@ -156,6 +147,12 @@ describe('environment variables', () => {
     ).toThrow('not set: GOOGLE_MAPS_ANDROID_API_KEY.');
   });
 
+  test('a store build rejects an emulator project', () => {
+    expect(() =>
+      introspectConfig({ ...STORE_BUILD, EXPO_PUBLIC_FIREBASE_PROJECT_ID: 'demo-daymark' }),
+    ).toThrow(/EXPO_PUBLIC_FIREBASE_PROJECT_ID .* received demo-daymark/);
+  });
+
   test('a development build needs none, and reports which Maps key it lacks', () => {
     const result = introspectConfig({
       EAS_BUILD_PROFILE: 'development',
@@ -167,6 +164,8 @@ describe('environment variables', () => {
 
   test('.env.example lists exactly the variables of a store build', () => {
     const exampleVariables = parseEnv(readRepositoryFile('.env.example').toString());
-    expect(Object.keys(exampleVariables).sort()).toEqual(Object.keys(STORE_VARIABLES).sort());
+    expect(Object.keys(exampleVariables).sort()).toEqual(
+      Object.keys(SAMPLE_STORE_VARIABLES).sort(),
+    );
   });
 });
