@@ -1,23 +1,17 @@
 import Constants from 'expo-constants';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import MapView, { PROVIDER_GOOGLE, type Region } from 'react-native-maps';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { darkMapColors, FIT_PADDING, lightMapColors, type MapColors } from '@/constants/map';
+import { darkMapColors, lightMapColors, type MapColors } from '@/constants/map';
 import type { MapBounds } from '@/domain/mapBounds';
 import type { MapViewProps } from '@/types/map';
 
 import { GoogleMarker } from './GoogleMarker';
 import { createMapStyle } from './mapStyle';
 import { MapUnavailable } from './MapUnavailable';
-
-const EDGE_PADDING = {
-  top: FIT_PADDING,
-  right: FIT_PADDING,
-  bottom: FIT_PADDING,
-  left: FIT_PADDING,
-};
+import { getFitPadding } from './padding';
 
 function toRegion({ southWest, northEast }: MapBounds): Region {
   return {
@@ -38,33 +32,30 @@ function NativeMap({
   const hasFittedRef = useRef(false);
   const [initialRegion] = useState(() => toRegion(bounds));
   const [isMapReady, setIsMapReady] = useState(false);
-  const [hasSize, setHasSize] = useState(false);
+  const [height, setHeight] = useState(0);
   const isMotionReduced = useReducedMotion();
   // Android can neither fit nor pad a map before it is ready and laid out.
-  const isReady = isMapReady && hasSize;
-  const mapPadding = {
-    top: props.topInset ?? 0,
-    right: 0,
-    bottom: props.bottomInset ?? 0,
-    left: 0,
-  };
+  const isReady = isMapReady && height > 0;
+  const { top, bottom, edge } = getFitPadding(height, props.topInset, props.bottomInset);
+
+  const fitBounds = useEffectEvent(({ southWest, northEast }: MapBounds) => {
+    mapRef.current?.fitToCoordinates([southWest, northEast], {
+      edgePadding: { top: edge, right: edge, bottom: edge, left: edge },
+      animated: hasFittedRef.current && isInteractive && !isMotionReduced,
+    });
+    hasFittedRef.current = true;
+  });
 
   useEffect(() => {
     if (!isReady) return;
     // A native command can overtake the props of the same commit, and the fit needs `mapPadding`.
-    const frameId = requestAnimationFrame(() => {
-      mapRef.current?.fitToCoordinates([bounds.southWest, bounds.northEast], {
-        edgePadding: EDGE_PADDING,
-        animated: hasFittedRef.current && isInteractive && !isMotionReduced,
-      });
-      hasFittedRef.current = true;
-    });
+    const frameId = requestAnimationFrame(() => fitBounds(bounds));
     return () => cancelAnimationFrame(frameId);
-  }, [isReady, bounds, isInteractive, isMotionReduced]);
+  }, [isReady, bounds]);
 
   return (
     <View
-      onLayout={({ nativeEvent }) => nativeEvent.layout.height > 0 && setHasSize(true)}
+      onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setHeight(layout.height)}
       style={[StyleSheet.absoluteFill, !isInteractive && styles.preview]}
     >
       <MapView
@@ -75,7 +66,7 @@ function NativeMap({
         userInterfaceStyle="light"
         customMapStyle={createMapStyle(colors)}
         // Also keeps the Google logo uncovered, as the Maps Platform terms require.
-        mapPadding={isReady ? mapPadding : undefined}
+        mapPadding={isReady ? { top, right: 0, bottom, left: 0 } : undefined}
         paddingAdjustmentBehavior="never"
         scrollEnabled={isInteractive}
         zoomEnabled={isInteractive}

@@ -21,7 +21,10 @@ interface MapToolbarProps {
 export function MapToolbar({ places, onSelect, onShowAll }: MapToolbarProps) {
   const { colors } = useAppTheme();
   const [isListOpen, setIsListOpen] = useState(false);
-  const buttonStyle = [styles.button, { backgroundColor: colors.background }];
+  const buttonStyle = [
+    styles.button,
+    { backgroundColor: colors.background, borderColor: colors.outlineVariant },
+  ];
   return (
     <View style={styles.toolbar}>
       <Touchable onPress={() => setIsListOpen(true)} style={[buttonStyle, styles.listButton]}>
@@ -54,6 +57,7 @@ const styles = StyleSheet.create({
     minWidth: PILL_HEIGHT,
     minHeight: PILL_HEIGHT,
     borderRadius: PILL_RADIUS,
+    borderWidth: 1,
     boxShadow: OVERLAY_SHADOW,
   },
   listButton: { flex: 1, gap: 8, paddingHorizontal: 14 },

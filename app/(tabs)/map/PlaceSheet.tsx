@@ -74,13 +74,14 @@ export function PlaceSheet({ draft, edit, onLayout }: PlaceSheetProps) {
           <PillButton
             variant="outline"
             icon={edit.isMoving ? 'undo' : 'arrow-all'}
-            label={edit.isMoving ? mapText.undoMove : mapText.moveHere}
-            onPress={edit.isMoving ? edit.undoMove : edit.startMove}
+            label={edit.isMoving ? mapText.cancelMove : mapText.moveHere}
+            onPress={edit.isMoving ? edit.cancelMove : edit.startMove}
             style={styles.button}
           />
           <PillButton
             label={commonText.save}
             isBusy={edit.isSaving}
+            disabled={edit.isAddressPending}
             onPress={edit.saveChanges}
             style={styles.button}
           />

@@ -41,7 +41,7 @@ export function PlacesMap({ places }: { places: readonly Place[] }) {
   const [bounds, resetCamera] = useCameraBounds(
     places,
     draft,
-    [screenHeight, topInset, bottomInset].join(),
+    [screenHeight, topInset, bottomInset, edit.cancelledMoveCount].join(),
   );
 
   function createMarker(place: Place): MapMarker {

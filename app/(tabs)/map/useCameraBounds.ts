@@ -16,15 +16,15 @@ interface Camera {
 
 /**
  * Frames `selectedPlace`, or all of the non-empty `places`. The camera stays where the user put
- * it until the selection, the saved circles or `layoutKey` change, or the radius leaves the frame.
+ * it until the selection, the saved circles or `resetKey` change, or the radius leaves the frame.
  */
 export function useCameraBounds(
   places: readonly Place[],
   selectedPlace: Place | undefined,
-  layoutKey: string,
+  resetKey: string,
 ): [bounds: MapBounds, resetCamera: () => void] {
   const key = JSON.stringify([
-    layoutKey,
+    resetKey,
     selectedPlace?.id ??
       places.map(({ latitude, longitude, radiusM }) => [latitude, longitude, radiusM]),
   ]);

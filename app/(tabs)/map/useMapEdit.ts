@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { useScreenPlatform } from '@/app/store/appContext';
+import { usePositionLookup } from '@/app/placeEditor/usePositionLookup';
 import { showToast } from '@/app/store/toastStore';
 import { mapText } from '@/constants/text/map';
 import { containsPosition, type Coordinates, type Place } from '@/domain/place';
@@ -11,6 +11,7 @@ import type { GeocodingResult } from '@/types/location';
 interface MapEdit {
   placeId: string | null;
   isMoving?: boolean;
+  cancelledMoveCount?: number;
   radiusM?: number;
   position?: GeocodingResult;
 }
@@ -19,7 +20,6 @@ export type MapEditController = ReturnType<typeof useMapEdit>;
 
 /** The selected place and its unsaved changes. */
 export function useMapEdit(places: readonly Place[]) {
-  const { geocoder } = useScreenPlatform();
   const [edit, setEdit] = useState<MapEdit>({ placeId: null });
   /** The edit that replaces `edit` if the user agrees to discard it. */
   const [nextEdit, setNextEdit] = useState<MapEdit | null>(null);
@@ -38,42 +38,53 @@ export function useMapEdit(places: readonly Place[]) {
     setEdit((current) => ({ ...current, ...fields }));
   }
 
+  const lookup = usePositionLookup((position) => updateEdit({ position }));
+
+  function replaceEdit(replacement: MapEdit): void {
+    lookup.cancelLookup();
+    setEdit(replacement);
+    setNextEdit(null);
+  }
+
   function selectPlace(placeId: string | null): void {
     if (isSaving || placeId === edit.placeId) return;
     if (isDirty) setNextEdit({ placeId });
-    else setEdit({ placeId });
+    else replaceEdit({ placeId });
   }
 
-  async function movePin(coordinates: Coordinates): Promise<void> {
+  /** A move within the saved circle keeps the address. */
+  function movePin(coordinates: Coordinates): void {
     if (!place || isSaving) return;
-    const keepsAddress = containsPosition(place, coordinates);
-    const position = { ...coordinates, address: keepsAddress ? place.address : '' };
-    updateEdit({ position });
-    if (keepsAddress) return;
-    const address = await geocoder.findAddress(coordinates).catch(() => null);
-    if (!address) return;
-    setEdit((current) =>
-      current.position === position ? { ...current, position: { ...position, address } } : current,
-    );
+    if (containsPosition(place, coordinates)) {
+      lookup.selectResult({ ...coordinates, address: place.address });
+    } else {
+      void lookup.selectCoordinates(coordinates);
+    }
+  }
+
+  function cancelMove(): void {
+    lookup.cancelLookup();
+    const cancelledMoveCount = (edit.cancelledMoveCount ?? 0) + 1;
+    updateEdit({ isMoving: false, position: undefined, cancelledMoveCount });
   }
 
   return {
     /** The selected place with the unsaved changes applied. */
     draft: place && { ...place, ...edit.position, radiusM: edit.radiusM ?? place.radiusM },
     isMoving: place !== undefined && edit.isMoving === true,
+    /** Changes when the pin returns to its saved position, which may be off screen. */
+    cancelledMoveCount: edit.cancelledMoveCount,
+    isAddressPending: lookup.isPositionPending,
     isSaving,
     isDiscardPending: isDirty && nextEdit !== null,
     relocationDialog,
     selectPlace,
-    movePin: (coordinates: Coordinates) => void movePin(coordinates),
+    movePin,
     setRadius: (radiusM: number) => updateEdit({ radiusM }),
     startMove: () => updateEdit({ isMoving: true }),
-    undoMove: () => updateEdit({ isMoving: false, position: undefined }),
+    cancelMove,
     saveChanges: () => place && updatePlace(place, changes),
     keepChanges: () => setNextEdit(null),
-    discardChanges(): void {
-      if (nextEdit) setEdit(nextEdit);
-      setNextEdit(null);
-    },
+    discardChanges: () => nextEdit && replaceEdit(nextEdit),
   };
 }

@@ -1,10 +1,14 @@
+// A removed Leaflet map is unusable, so Fast Refresh must remount instead of rerunning effects.
+// @refresh reset
+
 import './map.css';
 
 import { map as createLeafletMap, type LatLng, type Map as LeafletMap } from 'leaflet';
 import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
 
-import { darkMapColors, FIT_PADDING, lightMapColors } from '@/constants/map';
+import { darkMapColors, lightMapColors } from '@/constants/map';
 import { mapText } from '@/constants/text/map';
+import { getFitPadding } from '@/platform/map/padding';
 import type { MapViewProps } from '@/types/map';
 
 import { StandInMarker, toCoordinates } from './StandInMarker';
@@ -60,14 +64,13 @@ function LeafletMapView({
     if (isInteractive && !isFitPendingRef.current) return;
     isFitPendingRef.current = false;
     const corners = [bounds.southWest, bounds.northEast];
-    // Padding that exceeds the container's height would make the zoom NaN.
-    const paddingScale = Math.min(map.getSize().y / (topInset + bottomInset + 3 * FIT_PADDING), 1);
+    const { top, bottom, edge } = getFitPadding(map.getSize().y, topInset, bottomInset);
     map.fitBounds(
       corners.map(({ latitude, longitude }) => [latitude, longitude]),
       {
         animate: false,
-        paddingTopLeft: [FIT_PADDING, (FIT_PADDING + topInset) * paddingScale],
-        paddingBottomRight: [FIT_PADDING, (FIT_PADDING + bottomInset) * paddingScale],
+        paddingTopLeft: [edge, edge + top],
+        paddingBottomRight: [edge, edge + bottom],
       },
     );
   });
