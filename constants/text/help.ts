@@ -10,12 +10,13 @@ import {
   SHORT_STAY_MS,
   UNUSED_APP_REMINDER_DELAY_MS,
 } from '../limits';
+import { recordLogText } from './recordLog';
 import { visitText } from './visits';
 
 const JITTER_MINUTES = JITTER_WINDOW_MS / MINUTE_MS;
 const MAX_VISIT_HOURS = MAX_VISIT_DURATION_MS / HOUR_MS;
 
-const defineTerm = (term: string, description: string) => ({ term, description });
+const defineTerm = (term: string, description: string | string[]) => ({ term, description });
 
 export const helpText = {
   title: 'Help',
@@ -25,19 +26,23 @@ export const helpText = {
     missedDay: {
       title: 'Why was a day missed?',
       blocks: [
-        'Daymark relies on your phone to report each arrival. First check that everything under Recording in Info has a tick, that the place is active, and that its circle covers where you really go.',
-        defineTerm(
-          'On iPhone',
-          'In Settings, set Daymark’s Location to “Always” and turn on Precise Location and Background App Refresh. Low Power Mode turns that refresh off. Do not swipe Daymark away in the app switcher, and unlock your phone once after a restart.',
-        ),
-        defineTerm(
-          'On Android',
-          'In Settings, set Daymark’s Location to “Allow all the time”, turn on “Use precise location”, and set its battery use to “Unrestricted”. After a force stop, nothing is recorded until you open Daymark. On some phones, swiping it away has the same effect.',
-        ),
-        defineTerm(
-          'On any phone',
-          `A phone that is off, in flight mode or left at home cannot notice an arrival. Keep Wi-Fi on, as it helps indoors, and use a radius of ${DEFAULT_RADIUS_M} m or more.`,
-        ),
+        'Daymark relies on your phone to report each arrival, and a few things can stop that.',
+        defineTerm('Check first', [
+          'Everything under Recording in Info has a tick.',
+          `The place is active, and its circle covers where you really go. A radius of ${DEFAULT_RADIUS_M} m or more works best.`,
+          'Your phone was with you, switched on and not in flight mode. Wi-Fi helps it indoors.',
+        ]),
+        defineTerm('On iPhone', [
+          'In Settings, set Daymark’s Location to “Always” and turn on Precise Location.',
+          'Turn on Background App Refresh. Low Power Mode turns it off.',
+          'Do not swipe Daymark away in the app switcher.',
+          'Unlock your phone once after a restart.',
+        ]),
+        defineTerm('On Android', [
+          'In Settings, set Daymark’s Location to “Allow all the time” and turn on “Use precise location”.',
+          'Set its battery use to “Unrestricted”, and turn off “Pause app activity if unused”.',
+          'Open Daymark again after a force stop. On some phones, swiping it away stops it too.',
+        ]),
       ],
     },
     fixDay: {
@@ -102,11 +107,11 @@ export const helpText = {
           `Your phone did not see you leave within ${MAX_VISIT_HOURS} hours, so the visit ends there. The day still counts.`,
         ),
         defineTerm(
-          'tracking paused',
+          recordLogText.paused,
           'A phone setting stopped recording at some point on these days. Fill in any that are missing.',
         ),
         defineTerm(
-          'tracking may have been paused',
+          recordLogText.suspectedPause,
           `Daymark did not get to run for more than ${MAX_HEALTH_GAP_MS / DAY_MS} days. You may have been away, or your phone may have stopped the app.`,
         ),
       ],

@@ -18,7 +18,7 @@ export const privacyText = {
         {
           term: 'Maps',
           description:
-            'Once you open a map, Google sees which area you look at and your internet address. Google Maps also collects identifiers and usage, crash and performance data for its own analytics. It does not get your place names or records.',
+            'Whenever a map is on screen, also while you edit a place, Google sees which area you look at and your internet address. Google Maps also collects identifiers and usage, crash and performance data for its own analytics. It does not get your place names or records.',
         },
         {
           term: 'Addresses',
