@@ -7,6 +7,7 @@ import { createElement, lazy } from 'react';
 import { PERIODIC_TASK_INTERVAL_MS } from '@/constants/limits';
 import { clock } from '@/platform/clock';
 import { ForegroundBoundary } from '@/platform/ForegroundBoundary';
+import { loadCloudBackend } from '@/platform/firebase/productionBackend';
 import { defineGeofenceTask } from '@/platform/geofencing';
 import { location } from '@/platform/location';
 import { logError } from '@/platform/logError';
@@ -26,6 +27,7 @@ const services = createServices({
   network,
   createId: randomUUID,
   logError,
+  loadCloudBackend,
 });
 
 // expo-task-manager unregisters a task that is not yet defined when its event arrives.

@@ -1,3 +1,4 @@
+import * as BackgroundFetch from 'expo-background-fetch';
 import { ActivityAction, startActivityAsync } from 'expo-intent-launcher';
 import * as Linking from 'expo-linking';
 import * as Location from 'expo-location';
@@ -23,10 +24,12 @@ export const location: LocationProvider = {
   stopGeofencing,
 
   async getAccess() {
-    const [foreground, background, areServicesEnabled] = await Promise.all([
+    const [foreground, background, areServicesEnabled, refreshStatus] = await Promise.all([
       Location.getForegroundPermissionsAsync(),
       Location.getBackgroundPermissionsAsync(),
       Location.hasServicesEnabledAsync(),
+      // The status of its successor, expo-background-task, is a constant on a device.
+      BackgroundFetch.getStatusAsync(),
     ]);
     return {
       permissionState: getPermissionState(foreground, background),
@@ -34,9 +37,7 @@ export const location: LocationProvider = {
         foreground.granted &&
         (foreground.ios?.accuracy === 'full' || foreground.android?.accuracy === 'fine'),
       areServicesEnabled,
-      // No installed module reads `UIApplication.backgroundRefreshStatus`. The status from
-      // expo-background-task is a constant: "restricted" in a simulator, "available" on a device.
-      isBackgroundRefreshEnabled: true,
+      isBackgroundRefreshEnabled: refreshStatus === BackgroundFetch.BackgroundFetchStatus.Available,
     };
   },
 

@@ -71,9 +71,14 @@ describe('getAccess', () => {
     expect(getAccessProblem(await location.getAccess())).toBe('servicesOff');
   });
 
-  test('ignores the "restricted" background task status of an iOS simulator', async () => {
-    native.ExpoBackgroundTask.getStatusAsync.mockResolvedValue(1);
-    expect(getAccessProblem(await location.getAccess())).toBeNull();
+  test.each([
+    ['denied', 1],
+    ['restricted', 2],
+  ])('Background App Refresh that is %s is a problem on iOS only', async (_name, status) => {
+    native.ExpoBackgroundFetch.getStatusAsync.mockResolvedValue(status);
+    expect(getAccessProblem(await location.getAccess())).toBe(
+      isAndroid ? null : 'backgroundRefreshOff',
+    );
   });
 });
 

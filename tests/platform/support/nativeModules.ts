@@ -48,6 +48,7 @@ function createExpoModuleMocks(device) {
       unregisterTaskAsync,
       notifyTaskFinishedAsync: async () => {},
     },
+    ExpoBackgroundFetch: { getStatusAsync: async () => 3 },
     ExpoBackgroundTask: {
       getStatusAsync: async () => 2,
       registerTaskAsync: async (taskName, options) =>
