@@ -18,8 +18,18 @@ import { PauseRow } from './PauseRow';
 import { useRecordLog } from './useRecordLog';
 import { VisitRow } from './VisitRow';
 
-/** Fills the tallest phone with alternating date headers and visits. */
-const INITIAL_ROW_COUNT = 18;
+const MIN_ROW_HEIGHTS: Record<LogItem['type'], number> = { date: 34, visit: 66, pause: 86 };
+const INITIAL_CONTENT_HEIGHT = 750;
+
+/** The number of rows that fill one screen, which depends on the share of date headers. */
+function countInitialRows(items: readonly LogItem[]): number {
+  let contentHeight = 0;
+  const lastIndex = items.findIndex(({ type }) => {
+    contentHeight += MIN_ROW_HEIGHTS[type];
+    return contentHeight >= INITIAL_CONTENT_HEIGHT;
+  });
+  return lastIndex === -1 ? items.length : lastIndex + 1;
+}
 
 export function RecordLogScreen({ navigation }: RootScreenProps<'RecordLog'>) {
   const { items, hasOlderRecords, hasReadFailed, loadNextMonth, loadNextPage } = useRecordLog();
@@ -83,7 +93,7 @@ export function RecordLogScreen({ navigation }: RootScreenProps<'RecordLog'>) {
         <FlatList
           data={items}
           renderItem={renderItem}
-          initialNumToRender={INITIAL_ROW_COUNT}
+          initialNumToRender={countInitialRows(items)}
           windowSize={7}
           onEndReached={loadNextPage}
           onEndReachedThreshold={2}

@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
 import { formatMonth, formatShortMonthName } from '@/app/config/locale';
@@ -9,6 +9,9 @@ import { PillButton } from '@/components/PillButton';
 import { BLOCK_GAP, MIN_TARGET_SIZE } from '@/constants/layout';
 import { calendarText } from '@/constants/text/calendar';
 import { getMonth, getYear, listMonthsOfYear, type Month } from '@/domain/time';
+
+/** Above this font scale the months take three columns instead of four. */
+const LARGE_FONT_SCALE = 1.4;
 
 interface MonthSheetProps {
   selectedMonth: Month;
@@ -22,6 +25,7 @@ export function MonthSheet({ selectedMonth, onSelect, onDismiss }: MonthSheetPro
   const recordedYears = useRecordedYears();
   const [extraYearCount, setExtraYearCount] = useState(0);
   const listRef = useRef<FlatList<number>>(null);
+  const flexBasis = useWindowDimensions().fontScale > LARGE_FONT_SCALE ? '30%' : '22%';
 
   const currentYear = getYear(currentMonth);
   const oldestYear =
@@ -57,7 +61,7 @@ export function MonthSheet({ selectedMonth, onSelect, onDismiss }: MonthSheetPro
                   aria-label={formatMonth(month)}
                   disabled={month > currentMonth}
                   onPress={() => onSelect(month)}
-                  style={styles.month}
+                  style={[styles.month, { flexBasis }]}
                 />
               ))}
             </View>
@@ -78,5 +82,5 @@ export function MonthSheet({ selectedMonth, onSelect, onDismiss }: MonthSheetPro
 const styles = StyleSheet.create({
   year: { gap: 6, paddingBottom: BLOCK_GAP },
   months: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
-  month: { flexGrow: 1, minWidth: '22%', minHeight: MIN_TARGET_SIZE, paddingHorizontal: 8 },
+  month: { flexGrow: 1, minHeight: MIN_TARGET_SIZE, paddingHorizontal: 8 },
 });
