@@ -1,40 +1,30 @@
-import { z } from 'zod';
-
 import { MAX_HEALTH_GAP_MS } from '@/constants/limits';
 
-import { appendPause, type Pause, pauseSchema } from './pauses';
-import {
-  getElapsedMs,
-  getLocalDate,
-  type LocalDate,
-  type Timestamp,
-  timestampSchema,
-} from './time';
+import { appendPause, type Pause } from './pauses';
+import { getElapsedMs, getLocalDate, type LocalDate, type Timestamp } from './time';
 
-export const permissionStateSchema = z.enum(['always', 'whenInUse', 'denied', 'unknown']);
+export const PERMISSION_STATES = ['always', 'whenInUse', 'denied', 'unknown'] as const;
+
+export type PermissionState = (typeof PERMISSION_STATES)[number];
 
 /** The OS settings that geofencing depends on. */
-const locationAccessSchema = z.object({
-  permissionState: permissionStateSchema,
-  isPrecise: z.boolean(),
-  areServicesEnabled: z.boolean(),
-  isBackgroundRefreshEnabled: z.boolean(),
-});
+export interface LocationAccess {
+  permissionState: PermissionState;
+  isPrecise: boolean;
+  areServicesEnabled: boolean;
+  isBackgroundRefreshEnabled: boolean;
+}
 
-export const trackingHealthSchema = z.object({
+export interface TrackingHealth {
   /** Null before the first reading. */
-  access: locationAccessSchema.nullable(),
-  hasRegistrationFailed: z.boolean(),
-  lastHealthyAt: timestampSchema.nullable(),
+  access: LocationAccess | null;
+  hasRegistrationFailed: boolean;
+  lastHealthyAt: Timestamp | null;
   /** Whether a place was active at `lastHealthyAt`. Every place change takes a reading. */
-  hadActivePlace: z.boolean(),
-  lastPauseEndedAt: timestampSchema.nullable(),
-  endedPauses: z.array(pauseSchema),
-});
-
-export type LocationAccess = z.infer<typeof locationAccessSchema>;
-export type PermissionState = LocationAccess['permissionState'];
-export type TrackingHealth = z.infer<typeof trackingHealthSchema>;
+  hadActivePlace: boolean;
+  lastPauseEndedAt: Timestamp | null;
+  endedPauses: Pause[];
+}
 
 export type TrackingProblem =
   | 'servicesOff'

@@ -1,16 +1,12 @@
-import { z } from 'zod';
-
-import { addDays, listDates, type LocalDate, localDateSchema } from './time';
+import { addDays, listDates, type LocalDate } from './time';
 
 /** An inclusive range of local dates on which arrivals may have been missed. */
-export const pauseSchema = z.object({
-  firstDate: localDateSchema,
-  lastDate: localDateSchema,
+export interface Pause {
+  firstDate: LocalDate;
+  lastDate: LocalDate;
   /** True when no fault was observed, only a long interval without a health reading. */
-  isSuspected: z.boolean(),
-});
-
-export type Pause = z.infer<typeof pauseSchema>;
+  isSuspected: boolean;
+}
 
 /** Merges `pause` into the last range if they touch, so a nightly pause does not grow the list. */
 export function appendPause(pauses: readonly Pause[], pause: Pause): Pause[] {

@@ -1,22 +1,19 @@
-import { z } from 'zod';
-
 import { DISTINCT_PLACE_DISTANCE_M, JITTER_WINDOW_MS } from '@/constants/limits';
 
 import { getDistanceM, type Place } from './place';
-import { getElapsedMs, getLocalDate, type Timestamp, timestampSchema } from './time';
+import { getElapsedMs, getLocalDate, type Timestamp } from './time';
 import type { VisitKey } from './visit';
 
 /** This device's state for one place; never synced. A place without one is outside. */
-export const presenceSchema = z.object({
-  isInside: z.boolean(),
+export interface PresenceState {
+  isInside: boolean;
   /** The latest visit that this device created for the place. */
-  visitId: z.string(),
-  visitArrivedAt: timestampSchema,
-  lastInsideAt: timestampSchema,
-  lastExitAt: timestampSchema.nullable(),
-});
+  visitId: string;
+  visitArrivedAt: Timestamp;
+  lastInsideAt: Timestamp;
+  lastExitAt: Timestamp | null;
+}
 
-export type PresenceState = z.infer<typeof presenceSchema>;
 export type PresenceByPlaceId = Readonly<Record<string, PresenceState>>;
 
 /** The absolute value tolerates a small backward clock correction, and rejects a large one. */

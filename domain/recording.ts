@@ -1,5 +1,3 @@
-import { z } from 'zod';
-
 import { LOST_EXIT_INTERVAL_MS } from '@/constants/limits';
 
 import { hasPauseSince, type TrackingHealth } from './health';
@@ -23,8 +21,10 @@ import {
 
 // The rule numbers in this module refer to the table in docs/recording.md.
 
-export const transitionSchema = z.object({ type: z.enum(['enter', 'exit']), placeId: z.string() });
-export type Transition = z.infer<typeof transitionSchema>;
+export interface Transition {
+  type: 'enter' | 'exit';
+  placeId: string;
+}
 
 export interface RecordingContext {
   place: Place;

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { DEFAULT_RADIUS_M, MAX_PLACE_COUNT } from '@/constants/limits';
-import { permissionStateSchema } from '@/domain/health';
+import { PERMISSION_STATES } from '@/domain/health';
 import { placeDraftSchema } from '@/domain/place';
 import { localDateSchema, timestampSchema } from '@/domain/time';
 
@@ -23,7 +23,10 @@ const traceEventSchema = z.discriminatedUnion('type', [
   placeEventSchema.extend({ type: z.literal('toggleDate'), localDate: localDateSchema }),
   placeEventSchema.extend({ type: z.literal('updatePlace'), changes: placeDraftSchema.partial() }),
   placeEventSchema.extend({ type: z.literal('deletePlace') }),
-  eventSchema.extend({ type: z.literal('setPermission'), permissionState: permissionStateSchema }),
+  eventSchema.extend({
+    type: z.literal('setPermission'),
+    permissionState: z.enum(PERMISSION_STATES),
+  }),
   eventSchema.extend({ type: z.literal('restartProcess') }),
   eventSchema.extend({ type: z.literal('checkTrackingHealth') }),
 ]);

@@ -1,12 +1,10 @@
-import { z } from 'zod';
-
-import { INITIAL_HEALTH, trackingHealthSchema } from '@/domain/health';
-import { placeSchema } from '@/domain/place';
-import { presenceSchema } from '@/domain/presence';
-import { INITIAL_SETTINGS, settingsSchema } from '@/domain/settings';
-import { INITIAL_SYNC_METADATA, syncMetadataSchema } from '@/domain/syncMetadata';
+import { INITIAL_HEALTH, type TrackingHealth } from '@/domain/health';
+import type { Place } from '@/domain/place';
+import type { PresenceByPlaceId } from '@/domain/presence';
+import { INITIAL_SETTINGS, type Settings } from '@/domain/settings';
+import { INITIAL_SYNC_METADATA, type SyncMetadata } from '@/domain/syncMetadata';
 import type { Month } from '@/domain/time';
-import { visitSchema } from '@/domain/visit';
+import type { Visit } from '@/domain/visit';
 
 // The stored format, described in docs/storage.md. A change needs a new version and a migration.
 
@@ -22,31 +20,30 @@ export const QUARANTINE_KEY_PREFIX = 'daymark/quarantine/';
 
 export const getPartitionKey = (month: Month) => PARTITION_KEY_PREFIX + month;
 
-const storedPlaceSchema = placeSchema.extend({ isDirty: z.boolean() });
-const storedVisitSchema = visitSchema.extend({ isDirty: z.boolean() });
-const monthStatsSchema = z.object({ liveCount: z.number(), dirtyCount: z.number() });
+/** A record with `isDirty` set has changes that the cloud lacks. */
+export type Stored<T> = T & { isDirty: boolean };
+export type StoredPlace = Stored<Place>;
+export type StoredVisit = Stored<Visit>;
 
-export const partitionSchema = z.array(storedVisitSchema);
+export interface MonthStats {
+  liveCount: number;
+  dirtyCount: number;
+}
 
-export const stateSchema = z.object({
+export interface StoredState {
   /** Includes tombstones. */
-  places: z.array(storedPlaceSchema),
-  presenceByPlaceId: z.record(z.string(), presenceSchema),
-  health: trackingHealthSchema,
-  settings: settingsSchema,
-  sync: syncMetadataSchema,
-  /** One entry per stored partition, by month. */
-  partitionIndex: z.record(z.string(), monthStatsSchema),
+  places: StoredPlace[];
+  presenceByPlaceId: PresenceByPlaceId;
+  health: TrackingHealth;
+  settings: Settings;
+  sync: SyncMetadata;
+  /** One entry per stored partition. */
+  partitionIndex: Record<Month, MonthStats>;
   /** Committed visits that supersede their copies in the partitions. */
-  journal: partitionSchema,
+  journal: StoredVisit[];
   /** Set while the partitions do not yet reflect the deletion or restoration of a place. */
-  pendingCascade: z.object({ locallyDeletedPlaceIds: z.array(z.string()) }).nullable(),
-});
-
-export type StoredPlace = z.infer<typeof storedPlaceSchema>;
-export type StoredVisit = z.infer<typeof storedVisitSchema>;
-export type MonthStats = z.infer<typeof monthStatsSchema>;
-export type StoredState = z.infer<typeof stateSchema>;
+  pendingCascade: { locallyDeletedPlaceIds: string[] } | null;
+}
 
 export const INITIAL_STATE: StoredState = {
   places: [],

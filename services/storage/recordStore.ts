@@ -12,10 +12,8 @@ import {
   getPartitionKey,
   INITIAL_STATE,
   INITIALIZED_KEY,
-  partitionSchema,
   STATE_BACKUP_KEY,
   STATE_KEY,
-  stateSchema,
   type StoredState,
   type StoredVisit,
 } from './format';
@@ -104,7 +102,7 @@ export class RecordStore {
         if (isFreshInstall) await writeValue(storage, STATE_KEY, INITIAL_STATE);
         await storage.setItem(INITIALIZED_KEY, String(FORMAT_VERSION));
       }
-      const state = await readValue(storage, STATE_KEY, stateSchema);
+      const state = await readValue<StoredState>(storage, STATE_KEY);
       this.cache.setState({ status: 'ready', state });
       return state;
     } catch (error) {
@@ -130,7 +128,7 @@ export class RecordStore {
     const errorsByMonth = new Map<Month, unknown>();
     const readPartition = async (month: Month) => {
       const visits = partitionIndex[month]
-        ? await readValue(this.platform.storage, getPartitionKey(month), partitionSchema)
+        ? await readValue<StoredVisit[]>(this.platform.storage, getPartitionKey(month))
         : [];
       const entries = journalByMonth.get(month);
       loadedMonths[month] = entries ? upsertRecords(visits, entries) : visits;

@@ -5,12 +5,11 @@ import {
   getPartitionKey,
   INITIAL_STATE,
   PARTITION_KEY_PREFIX,
-  partitionSchema,
   QUARANTINE_KEY_PREFIX,
   STATE_BACKUP_KEY,
   STATE_KEY,
-  stateSchema,
   type StoredState,
+  type StoredVisit,
 } from './format';
 import { computeMonthStats } from './snapshot';
 import { ignoreReadError, readValue } from './values';
@@ -48,13 +47,13 @@ export async function rebuildState(platform: RecoveryPlatform): Promise<StoredSt
   const { storage } = platform;
   await quarantineValue(platform, STATE_KEY);
   const backup =
-    (await readValue(storage, STATE_BACKUP_KEY, stateSchema).catch(ignoreReadError)) ??
+    (await readValue<StoredState>(storage, STATE_BACKUP_KEY).catch(ignoreReadError)) ??
     INITIAL_STATE;
 
   const partitionIndex: StoredState['partitionIndex'] = {};
   for (const key of await storage.getAllKeys()) {
     if (!key.startsWith(PARTITION_KEY_PREFIX)) continue;
-    const visits = await readValue(storage, key, partitionSchema).catch(ignoreReadError);
+    const visits = await readValue<StoredVisit[]>(storage, key).catch(ignoreReadError);
     const month = key.slice(PARTITION_KEY_PREFIX.length);
     if (visits) partitionIndex[month] = computeMonthStats(visits, backup.places);
     else await quarantineValue(platform, key);

@@ -1,13 +1,9 @@
-import { z } from 'zod';
-
 import type { KeyValueStorage } from '@/types/device';
 
 import { FORMAT_VERSION } from './format';
 
 /** On iOS, a kill while a value shrinks to 1,024 characters or fewer loses its key. */
 const MIN_VALUE_LENGTH = 1025;
-
-const envelopeSchema = z.object({ version: z.literal(FORMAT_VERSION), data: z.unknown() });
 
 export class StorageReadError extends Error {
   override name = 'StorageReadError';
@@ -17,23 +13,27 @@ export class StorageReadError extends Error {
   }
 }
 
-/** Reads a key that must exist. On iOS the retry of a failed read returns null. */
-export async function readValue<T>(
-  storage: KeyValueStorage,
-  key: string,
-  schema: z.ZodType<T>,
-): Promise<T> {
+/** The first line of a stored value. `json` is the second, and the third closes the object. */
+const createHeader = (json: string) =>
+  `{"version":${FORMAT_VERSION},"length":${json.length},"data":`;
+
+/**
+ * Reads a key that must exist; on iOS the retry of a failed read returns null. Records are validated
+ * before they are written, so a read only verifies that the value is whole and of this version.
+ */
+export async function readValue<T>(storage: KeyValueStorage, key: string): Promise<T> {
   try {
-    const json = z.string().parse(await storage.getItem(key));
-    return schema.parse(envelopeSchema.parse(JSON.parse(json)).data);
+    const [header, json = ''] = (await storage.getItem(key))?.split('\n') ?? [];
+    if (header !== createHeader(json)) throw new Error(`The header must be ${createHeader(json)}`);
+    return JSON.parse(json) as T;
   } catch (cause) {
     throw new StorageReadError(key, cause);
   }
 }
 
-export function writeValue(storage: KeyValueStorage, key: string, data: unknown): Promise<void> {
-  const json = JSON.stringify({ version: FORMAT_VERSION, data });
-  return storage.setItem(key, json.padEnd(MIN_VALUE_LENGTH));
+export function writeValue(storage: KeyValueStorage, key: string, data: object): Promise<void> {
+  const json = JSON.stringify(data);
+  return storage.setItem(key, `${createHeader(json)}\n${json}\n}`.padEnd(MIN_VALUE_LENGTH));
 }
 
 /** A rejection handler for callers that continue without the value; the snapshot reports it. */

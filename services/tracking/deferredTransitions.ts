@@ -1,15 +1,13 @@
-import type { z } from 'zod';
-
-import { transitionSchema } from '@/domain/recording';
-import { timestampSchema } from '@/domain/time';
+import type { Transition } from '@/domain/recording';
+import type { Timestamp } from '@/domain/time';
 import type { KeyValueStorage } from '@/types/device';
 
 import { DEFERRED_KEY_PREFIX } from '../storage/format';
 import { ignoreReadError, readValue, writeValue } from '../storage/values';
 
-const timedTransitionSchema = transitionSchema.extend({ timestamp: timestampSchema });
-
-export type TimedTransition = z.infer<typeof timedTransitionSchema>;
+export interface TimedTransition extends Transition {
+  timestamp: Timestamp;
+}
 
 /**
  * A durable queue for transitions that could not be committed, since the OS never redelivers one.
@@ -40,9 +38,7 @@ export function createDeferredTransitionQueue(storage: KeyValueStorage) {
         key.startsWith(DEFERRED_KEY_PREFIX),
       );
       for (const key of keys.sort()) {
-        const transition = await readValue(storage, key, timedTransitionSchema).catch(
-          ignoreReadError,
-        );
+        const transition = await readValue<TimedTransition>(storage, key).catch(ignoreReadError);
         if (!transition) continue;
         await commitTransition(transition);
         await storage.removeItem(key);

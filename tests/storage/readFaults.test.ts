@@ -18,6 +18,8 @@ const READ_FAULTS = {
   'rejects once and then returns null': (attemptIndex) =>
     attemptIndex === 0 ? rejectRead() : null,
   'returns truncated JSON': (_attemptIndex, value) => value.slice(0, 200),
+  'returns JSON that lacks a field': (_attemptIndex, value) =>
+    value.replace('"deleted":false,', ''),
   'returns another shape': () => '{"version":1,"data":[{"id":7}]}',
   'returns a newer format version': (_attemptIndex, value) =>
     value.replace('"version":1', '"version":2'),
