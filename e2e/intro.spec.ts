@@ -26,6 +26,8 @@ test('"Always" leads to Places without a banner, and the intro does not return',
   await device.getButton('Continue').click();
   await device.answerPrompt('Allow While Using App');
   await device.answerPrompt('Change to Always Allow');
+  await expect(device.getText(/would like to send you notifications/)).toBeVisible();
+  await device.answerPrompt('Don’t Allow');
   await expect(device.getButton('Add your first place')).toBeVisible();
   await expect(device.getText(/location/i)).toBeHidden();
 

@@ -9,7 +9,8 @@ export const introText = {
   disclosure:
     'Daymark uses your location to record when you arrive at and leave your places, ' +
     'even when the app is closed or not in use.',
-  locationUses: 'It counts your days and visits, and notifies you on arrival if you ask.',
+  locationUses:
+    'It counts your days and visits, and can notify you on arrival or if recording stops.',
   recordStorage: 'Records stay on your phone unless you sign in to sync.',
   permissionAdvice: 'When your phone asks, choose “Always” or “Allow all the time”.',
   continue: 'Continue',

@@ -12,13 +12,16 @@ export type PositionResult =
 
 /** The location operations that prompt the user, and so need the app in the foreground. */
 export function createLocationAccessService(
-  { location }: Pick<ServicePlatform, 'location'>,
+  { location, notifier }: Pick<ServicePlatform, 'location' | 'notifier'>,
   { checkTrackingHealth }: TrackingService,
 ) {
   /** Foreground first: iOS answers a direct background request with a provisional grant. */
   async function requestAlwaysPermission(): Promise<void> {
     if (await location.requestForegroundPermission()) await location.requestBackgroundPermission();
     await checkTrackingHealth();
+    // Without it, an app that is opened once a year could not report that tracking has stopped.
+    if ((await location.getAccess()).permissionState === 'always')
+      await notifier.requestPermission();
   }
 
   return {
