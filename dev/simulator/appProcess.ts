@@ -3,6 +3,7 @@ import { v4 as createUuid } from 'uuid';
 import { createServices, type Services } from '@/services/createServices';
 import type { ScreenPlatform } from '@/types/platform';
 
+import { createSimulatorBackend } from '../firebase/simulatorBackend';
 import { clock } from '../standIns/clock';
 import { fileSharer } from '../standIns/fileSharer';
 import { geocoder } from '../standIns/geocoder';
@@ -28,8 +29,8 @@ export const services: Services = createServices({
   location: location.provider,
   notifier,
   network,
-  loadCloudBackend: async () =>
-    (await import('../firebase/simulatorBackend')).createSimulatorBackend(),
+  // Imported statically: a development export cannot load a chunk without a Metro server.
+  loadCloudBackend: async () => createSimulatorBackend(),
   createId: () => createUuid(),
   logError: (message, cause) => console.error(message, cause),
 });
