@@ -68,6 +68,7 @@ export function createSyncService(context: SyncContext) {
   function subscribeToTriggers(): (() => void)[] {
     return [
       platform.network.subscribe(() => {
+        failureCount = 0;
         clearSignInFailure();
         requestSync();
       }),

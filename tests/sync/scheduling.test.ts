@@ -117,6 +117,16 @@ test.each([
   expect([syncStartTimes.slice(-2), readState()]).toEqual([[915, 975], 'idle']);
 });
 
+test('the return of the network restarts the backoff', async () => {
+  device.setOnline(false);
+  await signInWhileActive();
+  await advanceTime(600 * SECOND_MS);
+  backend.writeRecord.mockRejectedValueOnce(new CloudError('offline'));
+  device.setOnline(true);
+  await advanceTime(10 * SECOND_MS);
+  expect([syncStartTimes, readState()]).toEqual([[600, 605], 'idle']);
+});
+
 test('a slow sign-in shows "syncing", and an unreachable server "offline"', async () => {
   backend.signIn.mockImplementation(() =>
     resolveAfter(SECOND_MS).then(() => Promise.reject(new CloudError('offline'))),
