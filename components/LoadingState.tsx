@@ -7,7 +7,7 @@ export function LoadingState() {
   const { colors } = useAppTheme();
   return (
     <ActivityIndicator
-      aria-label={commonText.loading}
+      accessibilityLabel={commonText.loading}
       size="large"
       color={colors.primary}
       style={styles.indicator}

@@ -48,7 +48,7 @@ export function PillPicker<Value extends string | number>({
 
   const picker = (
     <Picker
-      aria-label={label}
+      accessibilityLabel={label}
       mode="dropdown"
       selectedValue={selectedValue}
       onValueChange={(_value, optionIndex) => {

@@ -25,7 +25,7 @@ export function RadiusSlider({ radiusM, onChange }: RadiusSliderProps) {
         </Text>
       </View>
       <Slider
-        aria-label={commonText.radius}
+        accessibilityLabel={commonText.radius}
         aria-valuemin={MIN_RADIUS_M}
         aria-valuemax={MAX_RADIUS_M}
         aria-valuenow={radiusM}

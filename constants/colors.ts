@@ -3,7 +3,6 @@ export const BRAND_GRADIENT = ['#00B9FC', '#305DDE', '#8C00C5'] as const;
 const sharedColors = {
   /** Too light to sit behind white text. */
   accent: '#00AEF5',
-  inactive: '#B2B7BF',
   backdrop: 'rgba(0, 0, 0, 0.55)',
   onGradient: '#FFFFFF',
   onGradientMuted: 'rgba(255, 255, 255, 0.88)',

@@ -11,7 +11,7 @@ import { useAppTheme } from '../config/theme';
 import type { PlaceFieldProps } from './placeForm';
 import { SearchResults } from './SearchResults';
 import { useChosenPosition } from './useChosenPosition';
-import type { PositionLookup } from './usePositionLookup';
+import type { PositionLookup } from '@/hooks/usePositionLookup';
 
 export function AddressField({ control, lookup }: PlaceFieldProps & { lookup: PositionLookup }) {
   const { colors } = useAppTheme();

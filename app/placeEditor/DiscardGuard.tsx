@@ -2,7 +2,7 @@ import { type NavigationAction, useNavigation, usePreventRemove } from '@react-n
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 
-import { ConfirmDialog } from '@/components/ConfirmDialog';
+import { DiscardDialog } from '@/components/DiscardDialog';
 import { placeEditorText } from '@/constants/text/placeEditor';
 
 /** Intercepts Cancel, the back button and the back gesture while there are unsaved changes. */
@@ -16,11 +16,8 @@ export function DiscardGuard({ hasUnsavedChanges }: { hasUnsavedChanges: boolean
 
   if (!blockedAction) return null;
   return (
-    <ConfirmDialog
-      title={placeEditorText.discardTitle}
+    <DiscardDialog
       message={placeEditorText.discardMessage}
-      confirmLabel={placeEditorText.discard}
-      cancelLabel={placeEditorText.keepEditing}
       onConfirm={() => {
         setBlockedAction(null);
         navigation.dispatch(blockedAction);

@@ -12,7 +12,7 @@ import { MapPicker } from './MapPicker';
 import { PermissionNotice } from './PermissionNotice';
 import type { PlaceFieldProps } from './placeForm';
 import { useChosenPosition } from './useChosenPosition';
-import type { PositionLookup } from './usePositionLookup';
+import type { PositionLookup } from '@/hooks/usePositionLookup';
 
 /** The alternatives to an address search, the preview of the circle, and its radius. */
 export function RegionFields({ control, lookup }: PlaceFieldProps & { lookup: PositionLookup }) {

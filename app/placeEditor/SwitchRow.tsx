@@ -32,7 +32,7 @@ export function SwitchRow({ label, hint, isOn, onChange }: SwitchRowProps) {
         )}
       </View>
       <Switch
-        aria-label={label}
+        accessibilityLabel={label}
         accessibilityHint={hint}
         value={isOn}
         onValueChange={onChange}

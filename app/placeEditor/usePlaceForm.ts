@@ -4,7 +4,7 @@ import { useForm } from 'react-hook-form';
 import type { Place } from '@/domain/place';
 
 import { getDefaultValues, placeFormSchema, type PlaceFormValues } from './placeForm';
-import { usePositionLookup } from './usePositionLookup';
+import { usePositionLookup } from '@/hooks/usePositionLookup';
 
 /** The form, and the lookup that fills in its position fields. */
 export function usePlaceForm(initialPlace: Place | undefined) {

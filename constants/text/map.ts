@@ -10,8 +10,5 @@ export const mapText = {
   cancelMove: 'Cancel move',
   moveHint: 'Tap the new spot, or hold and drag the pin.',
   formatSaved: (placeName: string) => `${placeName} saved`,
-  discardTitle: 'Discard your changes?',
   formatDiscardMessage: (placeName: string) => `Your changes to “${placeName}” are not saved.`,
-  discard: 'Discard',
-  keepEditing: 'Keep editing',
 };

@@ -47,8 +47,5 @@ export const placeEditorText = {
   active: 'Active',
   inactiveHint: 'Nothing new is recorded. Past records are kept.',
 
-  discardTitle: 'Discard your changes?',
   discardMessage: 'What you entered here has not been saved.',
-  discard: 'Discard',
-  keepEditing: 'Keep editing',
 };

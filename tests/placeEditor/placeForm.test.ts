@@ -1,4 +1,4 @@
-import { formatCoordinates, parseCoordinates } from '@/app/placeEditor/coordinateText';
+import { formatCoordinates, parseCoordinates } from '@/domain/coordinateText';
 import { getChangedFields, getDefaultValues, placeFormSchema } from '@/app/placeEditor/placeForm';
 import { DEFAULT_DRAFT } from '@/dev/sampleData/generateRecords';
 

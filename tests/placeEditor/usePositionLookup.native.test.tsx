@@ -1,6 +1,6 @@
 import { act, renderHook } from '@testing-library/react-native';
 
-import { usePositionLookup } from '@/app/placeEditor/usePositionLookup';
+import { usePositionLookup } from '@/hooks/usePositionLookup';
 import { AppContext } from '@/app/store/appContext';
 import { SAMPLE_ADDRESSES } from '@/dev/sampleData/addresses';
 

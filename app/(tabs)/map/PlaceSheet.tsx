@@ -11,7 +11,7 @@ import {
 import { Text } from 'react-native-paper';
 
 import { useAppTheme } from '@/app/config/theme';
-import { ConfirmDialog } from '@/components/ConfirmDialog';
+import { DiscardDialog } from '@/components/DiscardDialog';
 import { IconAction } from '@/components/IconAction';
 import { PillButton } from '@/components/PillButton';
 import { RadiusSlider } from '@/components/RadiusSlider';
@@ -89,11 +89,8 @@ export function PlaceSheet({ draft, edit, onLayout }: PlaceSheetProps) {
       </ScrollView>
       {edit.relocationDialog}
       {edit.isDiscardPending && (
-        <ConfirmDialog
-          title={mapText.discardTitle}
+        <DiscardDialog
           message={mapText.formatDiscardMessage(draft.name)}
-          confirmLabel={mapText.discard}
-          cancelLabel={mapText.keepEditing}
           onConfirm={edit.discardChanges}
           onCancel={edit.keepChanges}
         />

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { usePositionLookup } from '@/app/placeEditor/usePositionLookup';
+import { usePositionLookup } from '@/hooks/usePositionLookup';
 import { showToast } from '@/app/store/toastStore';
 import { mapText } from '@/constants/text/map';
 import { containsPosition, type Coordinates, type Place } from '@/domain/place';

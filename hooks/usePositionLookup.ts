@@ -6,8 +6,8 @@ import { type Coordinates, normalizeText } from '@/domain/place';
 import type { PositionResult } from '@/services/tracking/locationAccessService';
 import type { GeocodingResult } from '@/types/location';
 
-import { useScreenPlatform, useServices } from '../store/appContext';
-import { formatCoordinates, parseCoordinates } from './coordinateText';
+import { useScreenPlatform, useServices } from '@/app/store/appContext';
+import { formatCoordinates, parseCoordinates } from '@/domain/coordinateText';
 
 const SEARCH_TIMEOUT_MS = 15 * SECOND_MS;
 const REVERSE_GEOCODING_TIMEOUT_MS = 5 * SECOND_MS;
