@@ -1,4 +1,4 @@
-import type { Place } from './place';
+import { listLivePlaces, type Place } from './place';
 import { getMonthIndex, getYear, type LocalDate, type Timestamp } from './time';
 import { closeExpiredVisit, isShortStay, type Visit } from './visit';
 
@@ -10,8 +10,6 @@ export interface DayRecord {
   visits: Visit[];
   /** The visits that each add 1 to the count of `place`. */
   countedVisits: Visit[];
-  /** True when the date rests only on unconfirmed short stays or estimated arrivals. */
-  needsReview: boolean;
 }
 
 export interface YearSummary {
@@ -36,13 +34,21 @@ function dropOverlappingVisits(sortedVisits: Visit[]): Visit[] {
   });
 }
 
-function isDoubtful(visit: Visit): boolean {
-  return !visit.confirmed && (visit.arrivalEstimated || isShortStay(visit));
+/** True when the date rests only on unconfirmed short stays or estimated arrivals. */
+export function needsReview({ visits }: DayRecord): boolean {
+  return visits.every(
+    (visit) => !visit.confirmed && (visit.arrivalEstimated || isShortStay(visit)),
+  );
 }
 
 /** Orders by arrival; the id breaks ties identically on every device. */
 export function compareVisits(left: Visit, right: Visit): number {
   return Date.parse(left.arrivedAt) - Date.parse(right.arrivedAt) || (left.id < right.id ? -1 : 1);
+}
+
+function createSingleVisitRecord(place: Place, visit: Visit): DayRecord {
+  const visits = [visit];
+  return { place, localDate: visit.localDate, visits, countedVisits: visits };
 }
 
 /** Groups `visits` by place and date, in no particular order. Skips deleted visits and places. */
@@ -51,27 +57,35 @@ export function groupDayRecords(
   visits: readonly Visit[],
   now: Timestamp,
 ): DayRecord[] {
-  const placesById = new Map(places.map((place) => [place.id, place]));
-  const groups = new Map<string, Pick<DayRecord, 'place' | 'localDate' | 'visits'>>();
-  for (const visit of visits) {
-    const place = placesById.get(visit.placeId);
-    if (visit.deleted || !place || place.deleted) continue;
-    const groupKey = visit.localDate + place.id;
-    const group = groups.get(groupKey) ?? { place, localDate: visit.localDate, visits: [] };
-    group.visits.push(closeExpiredVisit(visit, now));
-    groups.set(groupKey, group);
+  const groupsByPlaceId = new Map(
+    listLivePlaces(places).map((place) => [
+      place.id,
+      { place, recordsByDate: new Map<LocalDate, DayRecord>() },
+    ]),
+  );
+  const dayRecords: DayRecord[] = [];
+  for (const storedVisit of visits) {
+    const group = groupsByPlaceId.get(storedVisit.placeId);
+    if (!group || storedVisit.deleted) continue;
+    const visit = closeExpiredVisit(storedVisit, now);
+    const existingRecord = group.recordsByDate.get(visit.localDate);
+    if (existingRecord) {
+      existingRecord.visits.push(visit);
+    } else {
+      const record = createSingleVisitRecord(group.place, visit);
+      group.recordsByDate.set(visit.localDate, record);
+      dayRecords.push(record);
+    }
   }
-  return [...groups.values()].map(({ place, localDate, visits: dayVisits }) => {
-    dayVisits.sort(compareVisits);
-    return {
-      place,
-      localDate,
-      visits: dayVisits,
-      countedVisits:
-        place.mode === 'days' ? dayVisits.slice(0, 1) : dropOverlappingVisits(dayVisits),
-      needsReview: dayVisits.every(isDoubtful),
-    };
-  });
+  for (const record of dayRecords) {
+    if (record.visits.length === 1) continue;
+    record.visits.sort(compareVisits);
+    record.countedVisits =
+      record.place.mode === 'days'
+        ? record.visits.slice(0, 1)
+        : dropOverlappingVisits(record.visits);
+  }
+  return dayRecords;
 }
 
 export function summarizeYear(
@@ -81,12 +95,13 @@ export function summarizeYear(
 ): YearSummary {
   const byMonth = new Array<number>(12).fill(0);
   const summary = { placeId, year, count: 0, byMonth, reviewDayCount: 0 };
-  for (const { place, localDate, countedVisits, needsReview } of dayRecords) {
-    if (place.id !== placeId || getYear(localDate) !== year) continue;
+  for (const record of dayRecords) {
+    if (record.place.id !== placeId || getYear(record.localDate) !== year) continue;
+    const { localDate, countedVisits } = record;
     const monthIndex = getMonthIndex(localDate);
     byMonth[monthIndex] = (byMonth[monthIndex] ?? 0) + countedVisits.length;
     summary.count += countedVisits.length;
-    if (needsReview) summary.reviewDayCount += 1;
+    if (needsReview(record)) summary.reviewDayCount += 1;
   }
   return summary;
 }

@@ -4,7 +4,7 @@ import { MINUTE_MS } from '@/constants/limits';
 import { csvText } from '@/constants/text/csv';
 import { visitText } from '@/constants/text/visits';
 
-import type { DayRecord } from './counts';
+import { type DayRecord, needsReview } from './counts';
 import type { Place } from './place';
 import { getUtcOffsetMinutes, getYear, type Timestamp } from './time';
 import { getDurationMs, isOpen, listVisitFlags, type Visit } from './visit';
@@ -39,16 +39,16 @@ function assignUniqueNames(places: readonly Place[]): Place[] {
 /** `YYYY-MM-DD HH:mm` in the UTC offset of `timestamp`. */
 const formatDateTime = (timestamp: Timestamp) => timestamp.slice(0, 16).replace('T', ' ');
 
-function listNotes(visit: Visit, { place, needsReview }: DayRecord, isCounted: boolean): string[] {
+function listNotes(visit: Visit, dayRecord: DayRecord, isCounted: boolean): string[] {
   const notes = listVisitFlags(visit).map((flag) => visitText.flags[flag]);
   const offsetChangeMinutes =
     getUtcOffsetMinutes(visit.leftAt ?? visit.arrivedAt) - getUtcOffsetMinutes(visit.arrivedAt);
   if (visit.source === 'manual') notes.push(visitText.allDay);
   if (isOpen(visit)) notes.push(visitText.ongoing);
   if (offsetChangeMinutes !== 0) notes.push(csvText.formatClockChange(offsetChangeMinutes));
-  if (needsReview) notes.push(csvText.needsReview);
+  if (needsReview(dayRecord)) notes.push(csvText.needsReview);
   if (visit.confirmed) notes.push(csvText.confirmed);
-  if (!isCounted) notes.push(csvText.notCounted[place.mode]);
+  if (!isCounted) notes.push(csvText.notCounted[dayRecord.place.mode]);
   return notes;
 }
 

@@ -1,26 +1,22 @@
-import { z } from 'zod';
+import type { Month, Timestamp } from './time';
 
-import { timestampSchema } from './time';
-
-export const syncMetadataSchema = z.object({
+export interface SyncMetadata {
   /** The signed-in account. */
-  syncUserId: z.string().nullable(),
+  syncUserId: string | null;
   /** The address of the signed-in account, or of the one whose session expired. */
-  email: z.string().nullable().default(null),
+  email: string | null;
   /** The account that holds every record whose `isDirty` is false. Survives a sign-out. */
-  linkedUserId: z.string().nullable().default(null),
+  linkedUserId: string | null;
   /** Suspends sync until the user acts. */
-  accountIssue: z.enum(['sessionExpired', 'deletionPending']).nullable().default(null),
-  lastSyncAt: timestampSchema.nullable(),
+  accountIssue: 'sessionExpired' | 'deletionPending' | null;
+  lastSyncAt: Timestamp | null;
   /** Epoch microseconds by `uid/collection`. An empty object makes the next pull a full one. */
-  cursors: z.record(z.string(), z.number()),
+  cursors: Record<string, number>;
   /** Months whose visits have yet to be marked dirty for `linkedUserId`. */
-  monthsToEnqueue: z.array(z.string()).default([]),
+  monthsToEnqueue: Month[];
   /** Cloud documents that failed validation and were skipped. */
-  invalidDocumentIds: z.array(z.string()).default([]),
-});
-
-export type SyncMetadata = z.infer<typeof syncMetadataSchema>;
+  invalidDocumentIds: string[];
+}
 
 export const INITIAL_SYNC_METADATA: SyncMetadata = {
   syncUserId: null,

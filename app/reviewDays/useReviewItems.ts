@@ -1,6 +1,6 @@
 import { useCallback, useMemo, useState } from 'react';
 
-import type { DayRecord } from '@/domain/counts';
+import { type DayRecord, needsReview } from '@/domain/counts';
 import type { LocalDate } from '@/domain/time';
 
 export interface ReviewItem {
@@ -23,9 +23,11 @@ export function useReviewItems(placeId: string, dayRecords: readonly DayRecord[]
       retainedRecords.map((dayRecord) => [dayRecord.localDate, { dayRecord, status: 'removed' }]),
     );
     for (const dayRecord of dayRecords) {
-      const { place, localDate, needsReview } = dayRecord;
-      if (place.id === placeId && (needsReview || itemsByDate.has(localDate))) {
-        itemsByDate.set(localDate, { dayRecord, status: needsReview ? 'pending' : 'kept' });
+      const { place, localDate } = dayRecord;
+      if (place.id !== placeId) continue;
+      const isPending = needsReview(dayRecord);
+      if (isPending || itemsByDate.has(localDate)) {
+        itemsByDate.set(localDate, { dayRecord, status: isPending ? 'pending' : 'kept' });
       }
     }
     return [...itemsByDate.keys()].sort().flatMap((localDate) => itemsByDate.get(localDate) ?? []);

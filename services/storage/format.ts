@@ -15,6 +15,8 @@ export const INITIALIZED_KEY = 'daymark/initialized';
 export const STATE_KEY = 'daymark/state';
 export const STATE_BACKUP_KEY = 'daymark/state-backup';
 export const PARTITION_KEY_PREFIX = 'daymark/visits/';
+/** Exists while a deferred transition may, so that an event need not list the keys. */
+export const HAS_DEFERRED_KEY = 'daymark/has-deferred';
 export const DEFERRED_KEY_PREFIX = 'daymark/deferred/';
 export const QUARANTINE_KEY_PREFIX = 'daymark/quarantine/';
 

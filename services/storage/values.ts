@@ -5,7 +5,7 @@ import { FORMAT_VERSION } from './format';
 /** On iOS, a kill while a value shrinks to 1,024 characters or fewer loses its key. */
 const MIN_VALUE_LENGTH = 1025;
 
-export class StorageReadError extends Error {
+class StorageReadError extends Error {
   override name = 'StorageReadError';
 
   constructor(key: string, cause: unknown) {

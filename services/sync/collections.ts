@@ -6,10 +6,9 @@ import { getMonth } from '@/domain/time';
 import { type Visit, visitSchema } from '@/domain/visit';
 import type { CollectionName } from '@/types/cloud';
 
+import type { Stored } from '../storage/format';
 import type { Transaction } from '../storage/transaction';
 import type { SyncSession } from './session';
-
-export type Stored<T> = T & { isDirty: boolean };
 
 /** Maps a cloud collection to the local store. */
 export interface Collection<T extends SyncedRecord> {

@@ -5,7 +5,8 @@ import { PUSH_BATCH_SIZE, PUSH_CONCURRENCY } from '@/constants/sync';
 import { getErrorReason } from '@/domain/cloudError';
 import type { SyncedRecord } from '@/domain/merge';
 
-import { type Collection, placeCollection, type Stored, visitCollection } from './collections';
+import type { Stored } from '../storage/format';
+import { type Collection, placeCollection, visitCollection } from './collections';
 import type { SyncSession } from './session';
 import { listDirtyPlaces, listDirtyVisits } from './uploadQueue';
 

@@ -1,5 +1,5 @@
 import { applyHealthReading, getOpenPauseStart, type LocationAccess } from '@/domain/health';
-import { listMonitoredPlaces, type Place } from '@/domain/place';
+import type { Place } from '@/domain/place';
 import { getMutableVisitKey } from '@/domain/presence';
 import {
   applyEnter,
@@ -65,7 +65,7 @@ export function recordHealth(
   hasRegistrationFailed = transaction.state.health.hasRegistrationFailed,
 ): boolean {
   const { health: previous, places } = transaction.state;
-  const hasActivePlace = listMonitoredPlaces(places).length > 0;
+  const hasActivePlace = places.some((place) => place.active && !place.deleted);
   const health = applyHealthReading(
     previous,
     { access, hasRegistrationFailed, hasActivePlace },

@@ -79,6 +79,7 @@ describe('a store build', () => {
       'INTERNET',
       'RECEIVE_BOOT_COMPLETED',
       'VIBRATE',
+      'WAKE_LOCK',
     ]);
   });
 

@@ -23,16 +23,13 @@ interface PlaceListProps extends Pick<
 
 /** One card per place, oldest place first; places with a count of 0 come last. */
 export function PlaceList({ year, places, dayRecords, header, ...cardProps }: PlaceListProps) {
-  const items = useMemo(() => {
-    const allItems = places.map((place) => ({
-      place,
-      summary: summarizeYear(place.id, year, dayRecords),
-    }));
+  const orderedPlaces = useMemo(() => {
+    const recordedPlaceIds = new Set(dayRecords.map(({ place }) => place.id));
     return [
-      ...allItems.filter(({ summary }) => summary.count > 0),
-      ...allItems.filter(({ summary }) => summary.count === 0),
+      ...places.filter(({ id }) => recordedPlaceIds.has(id)),
+      ...places.filter(({ id }) => !recordedPlaceIds.has(id)),
     ];
-  }, [places, year, dayRecords]);
+  }, [places, dayRecords]);
 
   // Kept here, because a card unmounts when it leaves the render window.
   const [isExpandedByPlaceId, setIsExpandedByPlaceId] = useState<Record<string, boolean>>({});
@@ -42,13 +39,13 @@ export function PlaceList({ year, places, dayRecords, header, ...cardProps }: Pl
 
   return (
     <FlatList
-      data={items}
-      keyExtractor={({ place }) => place.id}
-      renderItem={({ item }) => (
+      data={orderedPlaces}
+      renderItem={({ item: place }) => (
         <PlaceCard
-          {...item}
+          place={place}
+          summary={summarizeYear(place.id, year, dayRecords)}
           {...cardProps}
-          isExpanded={isExpandedByPlaceId[item.place.id] ?? false}
+          isExpanded={isExpandedByPlaceId[place.id] ?? false}
           onToggleExpanded={toggleExpanded}
         />
       )}
