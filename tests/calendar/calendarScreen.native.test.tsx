@@ -1,5 +1,3 @@
-import 'react-native-gesture-handler/jestSetup';
-
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { selectionAsync } from 'expo-haptics';
 import { Calendar } from 'react-native-calendars';
@@ -8,9 +6,8 @@ import { CalendarScreen } from '@/app/(tabs)/calendar';
 import { DayCircle } from '@/app/(tabs)/calendar/DayCircle';
 
 import { createTestDevice, OFFICE, POOL } from '../support/testDevice';
-import { renderWithProviders } from './renderWithProviders';
+import { renderWithProviders } from '../support/renderWithProviders';
 
-jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 jest.mock('expo-haptics', () => ({ selectionAsync: jest.fn(async () => {}) }));
 jest.mock('expo-localization', () => ({
   getLocales: () => [{ languageTag: 'en-US' }],

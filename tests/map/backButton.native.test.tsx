@@ -6,7 +6,6 @@ import { PlaceSheet } from '@/app/(tabs)/map/PlaceSheet';
 let mockIsFocused = true;
 
 jest.mock('@react-navigation/native', () => ({ useIsFocused: () => mockIsFocused }));
-jest.mock('react-native-reanimated', () => ({}));
 jest.mock('@/components/Sheet', () => ({ Sheet: () => null }));
 
 test('the Android back button closes the sheet only while its tab is focused', () => {

@@ -17,7 +17,6 @@ jest.mock('expo-localization', () => ({
   getLocales: () => [{ languageTag: 'en-GB', decimalSeparator: '.' }],
   getCalendars: () => [{ firstWeekday: 2, uses24hourClock: true }],
 }));
-jest.mock('react-native-reanimated', () => ({ useReducedMotion: () => true }));
 
 /** Renders Office and Pool, each with one record and a laid-out chart. */
 async function renderOverview() {

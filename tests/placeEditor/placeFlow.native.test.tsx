@@ -1,33 +1,11 @@
-import 'react-native-gesture-handler/jestSetup';
-
-import { configure, fireEventAsync, renderAsync, screen } from '@testing-library/react-native';
+import { fireEventAsync, renderAsync, screen } from '@testing-library/react-native';
 
 import { App } from '@/app/App';
 import { SAMPLE_ADDRESSES } from '@/dev/sampleData/addresses';
 import { createMemoryPlatform } from '@/dev/standIns/memoryPlatform';
 import { createServices } from '@/services/createServices';
 
-jest.mock('react-native-worklets', () =>
-  jest.requireActual('react-native-worklets/lib/module/mock'),
-);
-jest.mock(
-  'react-native-safe-area-context',
-  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
-);
-jest.mock('react-native-keyboard-controller', () =>
-  jest.requireActual('react-native-keyboard-controller/jest'),
-);
-// Metro resolves this source. Jest would load the CommonJS build, in which the Babel plugin does
-// not recognise the gesture callbacks as worklets.
-jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
-  jest.requireActual('react-native-gesture-handler/src/components/ReanimatedSwipeable'),
-);
-
-configure({ asyncUtilTimeout: 30_000 });
-
-async function pressButton(name) {
-  await fireEventAsync.press(await screen.findByRole('button', { name }));
-}
+import { pressButton } from '../support/pressButton';
 
 test('a new user adds a place, then deletes it with the accessibility action', async () => {
   const { address, latitude, longitude } = SAMPLE_ADDRESSES.office;

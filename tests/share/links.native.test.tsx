@@ -6,7 +6,6 @@ import { AppContext } from '@/app/store/appContext';
 import { useToastStore } from '@/app/store/toastStore';
 
 jest.mock('expo-linking', () => ({ openURL: jest.fn(async () => true) }));
-jest.mock('react-native-reanimated', () => ({ useReducedMotion: () => false }));
 jest.mock('@expo/vector-icons/MaterialCommunityIcons', () => 'Icon');
 
 const SUPPORT_URL = 'https://daymark.example/support';
