@@ -1,7 +1,3 @@
-import { readFile } from 'node:fs/promises';
-
-import { parse } from 'papaparse';
-
 import {
   createVisit,
   getTotal,
@@ -10,28 +6,10 @@ import {
   openOverview,
   openSampleOverview,
   POOL,
-} from './overview/helpers';
+} from './support/overview';
 import { auditScreen } from './support/auditScreen';
+import { downloadCsv, sumCounted } from './support/csv';
 import { expect, test } from './support/fixtures';
-
-async function downloadCsv(device) {
-  await device.getButton('Export').click();
-  const shareSheet = device.phone.getByRole('dialog', { name: 'Share sheet' });
-  const [download] = await Promise.all([
-    device.page.waitForEvent('download'),
-    shareSheet.getByRole('link', { name: 'Save to Files' }).click(),
-  ]);
-  const content = await readFile(await download.path(), 'utf8');
-  await shareSheet.getByRole('button', { name: 'Close' }).click();
-  const { data: rows, errors } = parse(content, { header: true });
-  expect(errors).toEqual([]);
-  return { fileName: download.suggestedFilename(), content, rows };
-}
-
-const sumCounted = (rows, placeName) =>
-  rows
-    .filter(({ place }) => place === placeName)
-    .reduce((sum, row) => sum + Number(row.counted), 0);
 
 test('counted sums to the total of each card in the selected year', async ({ device }) => {
   await openSampleOverview(device);

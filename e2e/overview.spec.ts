@@ -8,7 +8,7 @@ import {
   openOverview,
   openSampleOverview,
   POOL,
-} from './overview/helpers';
+} from './support/overview';
 import { auditScreen } from './support/auditScreen';
 import { expect, test } from './support/fixtures';
 

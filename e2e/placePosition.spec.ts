@@ -1,4 +1,4 @@
-import { HOME_ADDRESS, OFFICE_ADDRESS, test } from './placeEditorPage';
+import { HOME_ADDRESS, OFFICE_ADDRESS, test } from './support/placeEditor';
 import { auditScreen } from './support/auditScreen';
 import { expect } from './support/fixtures';
 

@@ -1,4 +1,4 @@
-import { createVisit, getCard, getTotal, openOverview, POOL } from './overview/helpers';
+import { createVisit, getCard, getTotal, openOverview, POOL } from './support/overview';
 import { auditScreen } from './support/auditScreen';
 import { expect, test } from './support/fixtures';
 

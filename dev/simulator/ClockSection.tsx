@@ -2,9 +2,9 @@ import { formatDate, formatTime } from '@/app/config/locale';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/constants/limits';
 import { getLocalDate } from '@/domain/time';
 
-import { clock } from '../standIns/clock';
+import { clock, getSimulatedMs } from '../standIns/clock';
 import { type DeviceState, setDeviceState, useDeviceState } from '../standIns/deviceState';
-import { advanceClock } from './actions';
+import { advanceClockTo } from './actions';
 import { services } from './appProcess';
 import { ActionButton, Choice, Section } from './controls';
 
@@ -41,7 +41,11 @@ export function ClockSection() {
           : 'Following real time'}
       </p>
       {Object.entries(CLOCK_STEPS).map(([label, durationMs]) => (
-        <ActionButton key={label} label={label} action={() => advanceClock(durationMs)} />
+        <ActionButton
+          key={label}
+          label={label}
+          action={() => advanceClockTo(getSimulatedMs() + durationMs)}
+        />
       ))}
       <ActionButton label="Real time" action={() => changeTimeSettings({ clockAnchor: null })} />
       <Choice

@@ -8,7 +8,7 @@ import { getDeviceState, INITIAL_POSITION, useDeviceState } from '../standIns/de
 import { clearStorage } from '../standIns/storage';
 import { location, services } from './appProcess';
 
-/** Also anchors the clock, so that the length of a visit depends only on `advanceClock`. */
+/** Also anchors the clock, so that the length of a visit depends only on `advanceClockTo`. */
 export function moveDevice({ latitude, longitude }: Coordinates): Promise<void> {
   anchorClock(getSimulatedMs());
   return location.setPosition({ latitude, longitude });
@@ -22,21 +22,15 @@ export function leaveAllPlaces(): Promise<void> {
 }
 
 /** Runs the periodic task at each interval boundary on the way; the OS needs a network for it. */
-export async function advanceClock(durationMs: number): Promise<void> {
+export async function advanceClockTo(endMs: number): Promise<void> {
   const startMs = getSimulatedMs();
-  const endMs = startMs + durationMs;
   const firstRunMs = startMs - (startMs % PERIODIC_TASK_INTERVAL_MS) + PERIODIC_TASK_INTERVAL_MS;
   for (let runMs = firstRunMs; runMs < endMs; runMs += PERIODIC_TASK_INTERVAL_MS) {
     anchorClock(runMs);
     if (getDeviceState().isOnline) await services.runPeriodicTask();
   }
-  await setClock(endMs);
-}
-
-/** Jumps to `epochMs`, at which the user opens the app. */
-export function setClock(epochMs: number): Promise<void> {
-  anchorClock(epochMs);
-  return services.setAppActive(true);
+  anchorClock(endMs);
+  await services.setAppActive(true);
 }
 
 /** Replaces the local records. */

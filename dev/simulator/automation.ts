@@ -2,7 +2,7 @@ import type { PlaceDraft } from '@/domain/place';
 
 import { DEFAULT_DRAFT, generateUniformRecords } from '../sampleData/generateRecords';
 import { getDeviceState, setDeviceState } from '../standIns/deviceState';
-import { loadRecords } from './actions';
+import { advanceClockTo, loadRecords, moveDevice } from './actions';
 import { services } from './appProcess';
 
 /** Exposed as `window.daymark`, for browser tests and benchmarks to set up their preconditions. */
@@ -10,6 +10,8 @@ export const automation = {
   services,
   getDeviceState,
   setDeviceState,
+  moveDevice,
+  advanceClockTo,
   loadRecords,
   generateUniformRecords,
   addPlace: (changes: Partial<PlaceDraft>) =>

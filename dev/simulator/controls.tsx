@@ -4,7 +4,7 @@ import { create } from 'zustand';
 /** The panel is disabled while an action runs, so that actions never interleave. */
 export const usePanelBusy = create(() => false);
 
-export function runPanelAction(action: () => unknown): void {
+function runPanelAction(action: () => unknown): void {
   usePanelBusy.setState(true);
   Promise.resolve(action())
     .catch((error) => console.error('Simulator action failed', error))

@@ -16,6 +16,8 @@ export const test = baseTest.extend({
     await provide(async () => {
       const context = await browser.newContext();
       contexts.push(context);
+      // A development export connects to Metro, which the static server does not provide.
+      await context.routeWebSocket(/\/(hot|message)$/, () => {});
       context.on('console', (message) => message.type() === 'error' && errors.push(message.text()));
       context.on('weberror', (webError) => errors.push(String(webError.error())));
       await context.route(

@@ -1,4 +1,4 @@
-import { test as baseTest, expect } from './support/fixtures';
+import { test as baseTest, expect } from './fixtures';
 
 export const OFFICE_ADDRESS = 'Havnegade 12, 1058 Copenhagen';
 export const HOME_ADDRESS = 'Birkevej 7, 2200 Copenhagen';
