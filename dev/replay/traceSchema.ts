@@ -2,10 +2,10 @@ import { z } from 'zod';
 
 import { DEFAULT_RADIUS_M, MAX_PLACE_COUNT } from '@/constants/limits';
 import { PERMISSION_STATES } from '@/domain/health';
-import { placeDraftSchema } from '@/domain/place';
+import { normalizeText, placeDraftSchema } from '@/domain/place';
 import { localDateSchema, timestampSchema } from '@/domain/time';
 
-const { name, address, radiusM, mode, notifyOnArrival, active } = placeDraftSchema.shape;
+const { address, radiusM, mode, notifyOnArrival, active } = placeDraftSchema.shape;
 
 const tracePlaceSchema = placeDraftSchema.extend({
   address: address.default(''),
@@ -16,7 +16,7 @@ const tracePlaceSchema = placeDraftSchema.extend({
 });
 
 const eventSchema = z.object({ timestamp: timestampSchema });
-const placeEventSchema = eventSchema.extend({ placeName: name });
+const placeEventSchema = eventSchema.extend({ placeName: z.string().overwrite(normalizeText) });
 
 const traceEventSchema = z.discriminatedUnion('type', [
   placeEventSchema.extend({ type: z.literal(['enter', 'exit']) }),

@@ -41,6 +41,8 @@ export interface StoredState {
   sync: SyncMetadata;
   /** One entry per stored partition. */
   partitionIndex: Record<Month, MonthStats>;
+  /** The latest month in which each place has had a visit, deleted or not. */
+  latestMonthByPlaceId: Record<string, Month>;
   /** Committed visits that supersede their copies in the partitions. */
   journal: StoredVisit[];
   /** Set while the partitions do not yet reflect the deletion or restoration of a place. */
@@ -54,6 +56,7 @@ export const INITIAL_STATE: StoredState = {
   settings: INITIAL_SETTINGS,
   sync: INITIAL_SYNC_METADATA,
   partitionIndex: {},
+  latestMonthByPlaceId: {},
   journal: [],
   pendingCascade: null,
 };

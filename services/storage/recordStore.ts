@@ -18,7 +18,13 @@ import {
   type StoredVisit,
 } from './format';
 import { dropPartitions, rebuildState } from './recovery';
-import { computeMonthStats, groupByMonth, INITIAL_SNAPSHOT, type StoreSnapshot } from './snapshot';
+import {
+  advanceLatestMonths,
+  computeMonthStats,
+  groupByMonth,
+  INITIAL_SNAPSHOT,
+  type StoreSnapshot,
+} from './snapshot';
 import { Transaction } from './transaction';
 import { ignoreReadError, readValue, writeValue } from './values';
 
@@ -147,7 +153,11 @@ export class RecordStore {
   }
 
   private async commit(draft: StoredState, changedVisits: StoredVisit[] = []): Promise<void> {
-    const state = { ...draft, journal: upsertRecords(draft.journal, changedVisits) };
+    const state = {
+      ...draft,
+      journal: upsertRecords(draft.journal, changedVisits),
+      latestMonthByPlaceId: advanceLatestMonths(draft.latestMonthByPlaceId, changedVisits),
+    };
     await writeValue(this.platform.storage, STATE_KEY, state);
     const visitsByMonth = { ...this.cache.getState().visitsByMonth };
     for (const [month, visits] of groupByMonth(changedVisits)) {

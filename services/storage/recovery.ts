@@ -11,7 +11,7 @@ import {
   type StoredState,
   type StoredVisit,
 } from './format';
-import { computeMonthStats } from './snapshot';
+import { advanceLatestMonths, computeMonthStats } from './snapshot';
 import { ignoreReadError, readValue } from './values';
 
 type RecoveryPlatform = Pick<ServicePlatform, 'storage' | 'createId'>;
@@ -51,15 +51,23 @@ export async function rebuildState(platform: RecoveryPlatform): Promise<StoredSt
     INITIAL_STATE;
 
   const partitionIndex: StoredState['partitionIndex'] = {};
+  let { latestMonthByPlaceId } = backup;
   for (const key of await storage.getAllKeys()) {
     if (!key.startsWith(PARTITION_KEY_PREFIX)) continue;
     const visits = await readValue<StoredVisit[]>(storage, key).catch(ignoreReadError);
     const month = key.slice(PARTITION_KEY_PREFIX.length);
     if (visits) partitionIndex[month] = computeMonthStats(visits, backup.places);
     else await quarantineValue(platform, key);
+    latestMonthByPlaceId = advanceLatestMonths(latestMonthByPlaceId, visits ?? []);
   }
 
   // The backup can be months old: its presence and last reading would imply a false pause.
   const health = { ...INITIAL_STATE.health, endedPauses: backup.health.endedPauses };
-  return resetSyncCursors({ ...backup, partitionIndex, health, presenceByPlaceId: {} });
+  return resetSyncCursors({
+    ...backup,
+    partitionIndex,
+    latestMonthByPlaceId,
+    health,
+    presenceByPlaceId: {},
+  });
 }

@@ -51,6 +51,18 @@ export function computeMonthStats(
   return stats;
 }
 
+export function advanceLatestMonths(
+  latestMonthByPlaceId: StoredState['latestMonthByPlaceId'],
+  visits: readonly StoredVisit[],
+): StoredState['latestMonthByPlaceId'] {
+  const result = { ...latestMonthByPlaceId };
+  for (const { placeId, localDate } of visits) {
+    const month = getMonth(localDate);
+    if (month > (result[placeId] ?? '')) result[placeId] = month;
+  }
+  return result;
+}
+
 /** Returns every month that holds a visit or a tombstone, ascending. */
 export function listStoredMonths({ partitionIndex, journal }: StoredState): Month[] {
   return [...new Set([...Object.keys(partitionIndex), ...groupByMonth(journal).keys()])].sort();

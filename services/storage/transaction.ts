@@ -6,7 +6,10 @@ import type { Visit, VisitKey } from '@/domain/visit';
 import type { StoredPlace, StoredState, StoredVisit } from './format';
 import { computeMonthStats } from './snapshot';
 
-type DirectlyWritableState = Omit<StoredState, 'places' | 'journal' | 'partitionIndex'>;
+type DirectlyWritableState = Omit<
+  StoredState,
+  'places' | 'journal' | 'partitionIndex' | 'latestMonthByPlaceId'
+>;
 
 /** Collects changes in memory; `RecordStore.transact` commits them with one atomic write. */
 export class Transaction {

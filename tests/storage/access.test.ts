@@ -1,6 +1,7 @@
 import { HOUR_MS } from '@/constants/limits';
 import { generateUniformRecords } from '@/dev/sampleData/generateRecords';
 import { storeRecords } from '@/dev/sampleData/storeRecords';
+import { hasVisits } from '@/services/records/queries';
 import { getPartitionKey, INITIALIZED_KEY, PARTITION_KEY_PREFIX } from '@/services/storage/format';
 
 import { createTestDevice } from '../support/testDevice';
@@ -47,6 +48,14 @@ test('geofence events in cold processes access no partition but that of their mo
 test('marking a date accesses only its month', async () => {
   const { listPartitionKeys } = spyOnStorage();
   await device.services.visits.markDate(device.placeIds.Office, '2019-05-06');
+  expect(listPartitionKeys()).toEqual([getPartitionKey('2019-05')]);
+});
+
+test('hasVisits accesses only the latest month of the place', async () => {
+  const { listPartitionKeys } = spyOnStorage();
+  expect(await hasVisits(device.services.store, device.placeIds.Office)).toBe(false);
+  await device.services.visits.markDate(device.placeIds.Office, '2019-05-06');
+  expect(await hasVisits(device.services.store, device.placeIds.Office)).toBe(true);
   expect(listPartitionKeys()).toEqual([getPartitionKey('2019-05')]);
 });
 
