@@ -7,7 +7,7 @@ import { useAppTheme } from '@/app/config/theme';
 import type { IconName } from './Icon';
 import { IconBadge } from './IconBadge';
 
-interface EmptyStateProps {
+export interface EmptyStateProps {
   icon: IconName;
   title: string;
   message: string;

@@ -2,7 +2,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import type { TabScreenProps } from '@/app/navigation/routes';
 import { usePlaces } from '@/app/store/selectors';
-import { EmptyState } from '@/components/EmptyState';
+import { NoPlaces } from '@/components/NoPlaces';
 import { PillButton } from '@/components/PillButton';
 import { PillPicker } from '@/components/PillPicker';
 import { Screen } from '@/components/Screen';
@@ -25,17 +25,12 @@ export function CalendarScreen({ navigation, route }: TabScreenProps<'Calendar'>
   if (!place) {
     return (
       <Screen title={commonText.tabs.Calendar} isTab>
-        <EmptyState
+        <NoPlaces
           icon="calendar-month-outline"
           title={calendarText.emptyTitle}
           message={calendarText.emptyMessage}
-        >
-          <PillButton
-            icon="plus"
-            label={commonText.addFirstPlace}
-            onPress={() => navigation.navigate('PlaceEditor')}
-          />
-        </EmptyState>
+          onAddPlace={() => navigation.navigate('PlaceEditor')}
+        />
       </Screen>
     );
   }

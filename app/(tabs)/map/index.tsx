@@ -1,9 +1,7 @@
 import type { TabScreenProps } from '@/app/navigation/routes';
 import { usePlaces } from '@/app/store/selectors';
-import { EmptyState } from '@/components/EmptyState';
-import { PillButton } from '@/components/PillButton';
+import { NoPlaces } from '@/components/NoPlaces';
 import { Screen } from '@/components/Screen';
-import { commonText } from '@/constants/text/common';
 import { mapText } from '@/constants/text/map';
 
 import { PlacesMap } from './PlacesMap';
@@ -13,17 +11,12 @@ export function MapScreen({ navigation }: TabScreenProps<'Map'>) {
   if (places.length > 0) return <PlacesMap places={places} />;
   return (
     <Screen title={mapText.title} isTab>
-      <EmptyState
+      <NoPlaces
         icon="map-marker-radius-outline"
         title={mapText.emptyTitle}
         message={mapText.emptyMessage}
-      >
-        <PillButton
-          icon="plus"
-          label={commonText.addFirstPlace}
-          onPress={() => navigation.navigate('PlaceEditor')}
-        />
-      </EmptyState>
+        onAddPlace={() => navigation.navigate('PlaceEditor')}
+      />
     </Screen>
   );
 }

@@ -4,8 +4,7 @@ import { Divider, Text } from 'react-native-paper';
 
 import { useAppTheme } from '@/app/config/theme';
 import type { TabScreenProps } from '@/app/navigation/routes';
-import { EmptyState } from '@/components/EmptyState';
-import { PillButton } from '@/components/PillButton';
+import { NoPlaces } from '@/components/NoPlaces';
 import { Screen } from '@/components/Screen';
 import { SCREEN_PADDING } from '@/constants/layout';
 import { MAX_PLACE_COUNT } from '@/constants/limits';
@@ -49,13 +48,12 @@ export function PlacesScreen({ navigation }: TabScreenProps<'Places'>) {
       }
     >
       {rows.length === 0 ? (
-        <EmptyState
+        <NoPlaces
           icon="map-marker-plus"
           title={placesText.emptyTitle}
           message={placesText.emptyMessage}
-        >
-          <PillButton icon="plus" label={commonText.addFirstPlace} onPress={addPlace} />
-        </EmptyState>
+          onAddPlace={addPlace}
+        />
       ) : (
         <>
           <FlatList
