@@ -204,6 +204,7 @@ export class RecordStore {
       await writeValue(this.platform.storage, getPartitionKey(month), visits);
       writtenIndex[month] = computeMonthStats(visits, state.places);
     }
+    if (Object.keys(writtenIndex).length === 0) return;
     await this.commit({
       ...state,
       partitionIndex: { ...state.partitionIndex, ...writtenIndex },
