@@ -1,11 +1,10 @@
 import { useState } from 'react';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
+import { DeletePlaceDialog } from '@/components/DeletePlaceDialog';
 import { PillButton } from '@/components/PillButton';
 import { placesText } from '@/constants/text/places';
 import type { Place } from '@/domain/place';
-
-import { DeletePlaceDialog } from '../(tabs)/places/DeletePlaceDialog';
 
 interface DeletePlaceButtonProps {
   place: Place;

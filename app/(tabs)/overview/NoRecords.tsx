@@ -1,6 +1,6 @@
 import { EmptyState } from '@/components/EmptyState';
+import { NoPlaces } from '@/components/NoPlaces';
 import { PillButton } from '@/components/PillButton';
-import { commonText } from '@/constants/text/common';
 import { overviewText } from '@/constants/text/overview';
 
 interface NoRecordsProps {
@@ -10,22 +10,20 @@ interface NoRecordsProps {
 }
 
 export function NoRecords({ hasPlaces, onAddPlace, onOpenCalendar }: NoRecordsProps) {
+  const heading = { icon: 'chart-box-outline', title: overviewText.emptyTitle } as const;
+  if (!hasPlaces) {
+    return (
+      <NoPlaces {...heading} message={overviewText.emptyWithoutPlaces} onAddPlace={onAddPlace} />
+    );
+  }
   return (
-    <EmptyState
-      icon="chart-box-outline"
-      title={overviewText.emptyTitle}
-      message={hasPlaces ? overviewText.emptyWithPlaces : overviewText.emptyWithoutPlaces}
-    >
-      {hasPlaces ? (
-        <PillButton
-          variant="outline"
-          icon="calendar-edit"
-          label={overviewText.markDays}
-          onPress={onOpenCalendar}
-        />
-      ) : (
-        <PillButton icon="plus" label={commonText.addFirstPlace} onPress={onAddPlace} />
-      )}
+    <EmptyState {...heading} message={overviewText.emptyWithPlaces}>
+      <PillButton
+        variant="outline"
+        icon="calendar-edit"
+        label={overviewText.markDays}
+        onPress={onOpenCalendar}
+      />
     </EmptyState>
   );
 }

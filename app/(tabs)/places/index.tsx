@@ -4,6 +4,7 @@ import { Divider, Text } from 'react-native-paper';
 
 import { useAppTheme } from '@/app/config/theme';
 import type { TabScreenProps } from '@/app/navigation/routes';
+import { DeletePlaceDialog } from '@/components/DeletePlaceDialog';
 import { NoPlaces } from '@/components/NoPlaces';
 import { Screen } from '@/components/Screen';
 import { SCREEN_PADDING } from '@/constants/layout';
@@ -13,7 +14,6 @@ import { placesText } from '@/constants/text/places';
 import type { Place } from '@/domain/place';
 
 import { ADD_BUTTON_CLEARANCE, AddPlaceButton } from './AddPlaceButton';
-import { DeletePlaceDialog } from './DeletePlaceDialog';
 import { PlaceRow } from './PlaceRow';
 import { usePlaceRows } from './usePlaceRows';
 
